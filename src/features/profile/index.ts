@@ -1,1 +1,2 @@
-export {};
+export { profileRecord, type Profile } from './profileRecord';
+export { useProfile } from './useProfile';

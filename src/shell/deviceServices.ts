@@ -1,0 +1,11 @@
+import type { AppConfig } from '@/config/appConfig';
+import type { Services } from '@/services';
+import { openCacheStorage, openUserStorage } from '@/storage/openStorage';
+
+export function createDeviceServices(config: AppConfig): Services {
+  return {
+    config,
+    cacheStorage: openCacheStorage(),
+    userStorage: openUserStorage(),
+  };
+}

@@ -1,0 +1,26 @@
+import * as z from 'zod/mini';
+
+/** One typed value in `userStorage`, stored as JSON of the form `{version, data}`. */
+export interface RecordDefinition<Value> {
+  key: string;
+  schema: z.ZodMiniType<Value>;
+  defaultValue: Value;
+  /** Element 0 upgrades version 1 to version 2, and so on. Append one for each format change. */
+  migrations?: ((data: unknown) => unknown)[];
+}
+
+const envelopeSchema = z.object({ version: z.int().check(z.positive()), data: z.unknown() });
+
+export function serializeRecord<Value>({ migrations = [] }: RecordDefinition<Value>, data: Value): string {
+  return JSON.stringify({ version: migrations.length + 1, data });
+}
+
+/** Returns the value in its current version, or `undefined` when `json` is not a valid record. */
+export function parseRecord<Value>({ schema, migrations = [] }: RecordDefinition<Value>, json: string): Value | undefined {
+  try {
+    const { version, data } = envelopeSchema.parse(JSON.parse(json));
+    return schema.parse(migrations.slice(version - 1).reduce((value, migrate) => migrate(value), data));
+  } catch {
+    return undefined;
+  }
+}
