@@ -1,0 +1,61 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { motion } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { joinClassNames } from './joinClassNames';
+
+type PhotoProps = {
+  /** An absolute URL. */
+  uri: string | null | undefined;
+  /** A smaller rendition that is likely cached; it shows until `uri` loads, and if `uri` fails. */
+  previewUri?: string;
+  /** Shown when there is no photo or it fails to load. */
+  fallbackIcon?: IconName;
+  contentFit?: ImageContentFit;
+  style?: StyleProp<ViewStyle>;
+  className?: string;
+};
+
+/** A decorative remote image that fills its frame; `style` or `className` gives the frame a size. */
+export function Photo({
+  uri,
+  previewUri,
+  fallbackIcon = 'image-outline',
+  contentFit = 'cover',
+  style,
+  className,
+}: PhotoProps): ReactNode {
+  // Failures are stored by URI, so a recycled list row does not inherit one.
+  const [failedUris, setFailedUris] = useState<readonly string[]>([]);
+  const source = [uri, previewUri].find(
+    (candidate) => candidate && !failedUris.includes(candidate),
+  );
+  return (
+    <View
+      aria-hidden
+      style={style}
+      className={joinClassNames(
+        'items-center justify-center overflow-hidden',
+        contentFit === 'cover' && 'bg-outline',
+        className,
+      )}
+    >
+      {source ? (
+        <Image
+          source={source}
+          placeholder={previewUri}
+          recyclingKey={uri}
+          contentFit={contentFit}
+          placeholderContentFit={contentFit}
+          cachePolicy="memory-disk"
+          transition={motion.fade.duration}
+          onError={() => setFailedUris((uris) => [...uris, source])}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name={fallbackIcon} size={32} tone="onSurfaceSubtle" />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { playSelectionHaptic } from '@/native/haptics';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+type RadioRowProps = {
+  label: string;
+  description?: string;
+  selected: boolean;
+  onPress: () => void;
+  trailing?: ReactNode;
+  /** Defaults to the row's visible text. */
+  accessibilityLabel?: string;
+};
+
+export function RadioRow({
+  label,
+  description,
+  selected,
+  onPress,
+  trailing,
+  accessibilityLabel,
+}: RadioRowProps): ReactNode {
+  return (
+    <Pressable
+      accessibilityRole="radio"
+      accessibilityLabel={accessibilityLabel}
+      aria-checked={selected}
+      onPress={() => {
+        playSelectionHaptic();
+        onPress();
+      }}
+      className="min-h-12 flex-row items-center gap-3 px-4 py-2.5 active:opacity-60"
+    >
+      <Icon
+        name={selected ? 'radio-button-on' : 'radio-button-off'}
+        tone={selected ? 'primary' : 'onSurfaceSubtle'}
+      />
+      <View className="flex-1">
+        <Text weight={selected ? 'medium' : 'regular'}>{label}</Text>
+        {description !== undefined && (
+          <Text variant="label" tone="onSurfaceSubtle">
+            {description}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </Pressable>
+  );
+}
