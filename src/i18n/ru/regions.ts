@@ -1,1 +1,8 @@
-export const regions = {} as const;
+export const regions = {
+  title: 'Регион',
+  searchPlaceholder: 'Найти регион',
+  notFound: {
+    title: 'Регион не найден',
+    message: 'Введите название области, края или республики.',
+  },
+} as const;

@@ -1,0 +1,2 @@
+export { RegionSheet } from './components/RegionSheet';
+export { useRegion, useRegions, type Region } from './queries';
