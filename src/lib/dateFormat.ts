@@ -2,7 +2,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { ru } from 'date-fns/locale/ru';
 import { parseISO } from 'date-fns/parseISO';
-
 import { getCalendarYear, isCalendarDate, toLocalDate, type CalendarDate } from './calendarDate';
 
 /** A calendar date, an ISO 8601 datetime or epoch milliseconds. Instants show in local time. */

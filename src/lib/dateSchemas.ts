@@ -1,5 +1,4 @@
 import * as z from 'zod/mini';
-
 import { countWholeYears, type CalendarDate } from './calendarDate';
 import { parseDateInput } from './dateInput';
 import { createCheck, createParsedSchema } from './fieldSchemas';

@@ -1,5 +1,4 @@
 import * as z from 'zod/mini';
-
 import { normalizeLookupNumber } from './lookupNumber';
 import { normalizePhone } from './phone';
 import { countCodePoints } from './text';

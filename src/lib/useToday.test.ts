@@ -1,6 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-
 import { useToday } from './useToday';
 
 afterEach(() => jest.useRealTimers());

@@ -1,6 +1,5 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-
 import { getToday, type CalendarDate } from './calendarDate';
 
 function subscribeToAppState(onChange: () => void): () => void {

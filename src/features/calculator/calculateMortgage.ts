@@ -1,5 +1,4 @@
 import { MONTHS_PER_YEAR } from '@/lib/calendarDate';
-
 import { getAnnuityFactor } from './annuity';
 import { calculateSavings, countMonthsToAgeLimit, type Participant } from './participant';
 

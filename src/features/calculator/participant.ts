@@ -49,3 +49,11 @@ export function getPendingEligibilityDate(participant: Participant): CalendarDat
   const eligibilityDate = addCalendarYears(entryDate, schemeParams.minMembershipYears);
   return eligibilityDate > today ? eligibilityDate : null;
 }
+
+/** A repeat buyer has spent earlier contributions, so their savings cannot be estimated. */
+export function isKnownSavingsMissing(profile: {
+  isRepeatBuyer: boolean;
+  knownSavingsRub: number | null;
+}): boolean {
+  return profile.isRepeatBuyer && profile.knownSavingsRub === null;
+}

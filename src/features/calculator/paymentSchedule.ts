@@ -4,7 +4,6 @@ import {
   MONTHS_PER_YEAR,
   type CalendarDate,
 } from '@/lib/calendarDate';
-
 import { getAnnuityFactor } from './annuity';
 
 export type Loan = { loanRub: number; ratePct: number; termMonths: number; monthlyRub: number };

@@ -2,6 +2,7 @@ import { about } from './about';
 import { association } from './association';
 import { calculator } from './calculator';
 import { catalog } from './catalog';
+import { dateErrors } from './dateErrors';
 import { help } from './help';
 import { hotline } from './hotline';
 import { lookups } from './lookups';
@@ -20,6 +21,7 @@ export const ru = {
   association,
   calculator,
   catalog,
+  dateErrors,
   help,
   hotline,
   lookups,

@@ -1,1 +1,30 @@
-export const offers = {} as const;
+export const offers = {
+  title: 'Предложения банков',
+  updated: 'Условия на {{date}}',
+  annualRate: 'годовых',
+  maxLoan: 'Максимальный кредит',
+  minDownPayment: 'Первый взнос',
+  minDownPaymentValue: 'от {{percent}}',
+  maxTerm: 'Максимальный срок',
+  validFrom: 'Действует с {{startDate}}',
+  validBetween: 'Действует с {{startDate}} по {{endDate}}',
+  familyBadge: 'Семейная ставка',
+  audience: {
+    standard: 'Для всех участников НИС',
+    family: 'Для участников НИС с правом на семейную ипотеку',
+    other: 'Особая программа: уточните условия в банке',
+  },
+  calculate: 'Рассчитать',
+  calculateLabel: 'Рассчитать: {{bankName}}, {{rate}}',
+  disclaimer: 'Сведения справочные. Окончательные условия определяет банк.',
+  unavailable: {
+    title: 'Предложения банков недоступны',
+    message: 'Действующих условий сейчас нет. Мы обновляем их каждый день — загляните позже.',
+  },
+  years_one: '{{count}}\u00A0год',
+  years_few: '{{count}}\u00A0года',
+  years_many: '{{count}}\u00A0лет',
+  months_one: '{{count}}\u00A0месяц',
+  months_few: '{{count}}\u00A0месяца',
+  months_many: '{{count}}\u00A0месяцев',
+} as const;

@@ -1,6 +1,5 @@
 // Runs in a child process, because a time zone set inside Jest does not reach `Date`.
 import { readFileSync } from 'node:fs';
-
 import { calculateMortgage } from '../../../src/features/calculator/calculateMortgage';
 
 const inputs = JSON.parse(readFileSync(0, 'utf8'));

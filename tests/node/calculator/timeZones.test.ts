@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-
 import vectors from '../../fixtures/calculator-vectors.json';
 
 /** The maximum loans that the bank ПСБ published in October 2023 for a term of 300 months. */
