@@ -1,0 +1,1 @@
+export { useAssociation } from './useAssociation';
