@@ -1,4 +1,5 @@
 import type { AppConfig } from '@/config/appConfig';
+import { WebViewMapHost } from '@/native/WebViewMapHost';
 import type { Services } from '@/services';
 import { openCacheStorage, openUserStorage } from '@/storage/openStorage';
 
@@ -7,5 +8,6 @@ export function createDeviceServices(config: AppConfig): Services {
     config,
     cacheStorage: openCacheStorage(),
     userStorage: openUserStorage(),
+    MapHost: WebViewMapHost,
   };
 }
