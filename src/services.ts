@@ -1,6 +1,7 @@
 import { createContext, useContext, type ComponentType } from 'react';
 import type { MMKV } from 'react-native-mmkv';
 import type { AppConfig } from './config/appConfig';
+import type { AttachmentFiles } from './native/attachments/AttachmentFiles';
 import type { MapHostProps } from './native/WebViewMapHost';
 
 /** What an entry point passes to the app: its configuration and every part that has a stand-in. */
@@ -10,6 +11,7 @@ export interface Services {
   cacheStorage: MMKV;
   /** The user's own records. Encrypted on a phone. */
   userStorage: MMKV;
+  attachmentFiles: AttachmentFiles;
   /** Shows a map page. A WebView on a phone. */
   MapHost: ComponentType<MapHostProps>;
 }

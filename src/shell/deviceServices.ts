@@ -1,5 +1,6 @@
 import type { AppConfig } from '@/config/appConfig';
 import { WebViewMapHost } from '@/native/WebViewMapHost';
+import { deviceAttachmentFiles } from '@/native/attachments/deviceAttachmentFiles';
 import type { Services } from '@/services';
 import { openCacheStorage, openUserStorage } from '@/storage/openStorage';
 
@@ -8,6 +9,7 @@ export function createDeviceServices(config: AppConfig): Services {
     config,
     cacheStorage: openCacheStorage(),
     userStorage: openUserStorage(),
+    attachmentFiles: deviceAttachmentFiles,
     MapHost: WebViewMapHost,
   };
 }
