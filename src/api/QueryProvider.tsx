@@ -9,10 +9,14 @@ import { createPersistOptions } from './queryPersistence';
 // By default NetInfo polls a third party's address. Our own requests show what is reachable.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-onlineManager.setEventListener((setOnline) => NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)));
+onlineManager.setEventListener((setOnline) =>
+  NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
+);
 
 focusManager.setEventListener((setFocused) => {
-  const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+  const subscription = AppState.addEventListener('change', (state) =>
+    setFocused(state === 'active'),
+  );
   return () => subscription.remove();
 });
 
@@ -33,7 +37,10 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactNode 
   const [persistOptions] = useState(() => createPersistOptions(cacheStorage));
 
   // A connectivity change is only a hint: the refetch shows or hides the offline banner.
-  useEffect(() => onlineManager.subscribe(() => void queryClient.invalidateQueries()), [queryClient]);
+  useEffect(
+    () => onlineManager.subscribe(() => void queryClient.invalidateQueries()),
+    [queryClient],
+  );
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>

@@ -18,7 +18,9 @@ export function createApiClient(apiUrl: string, deviceId: string): ApiClient {
 }
 
 /** Resolves to the body of a call whose success response has one. */
-export async function getResponseBody<Body>(call: Promise<{ data?: Body; response: Response }>): Promise<Body> {
+export async function getResponseBody<Body>(
+  call: Promise<{ data?: Body; response: Response }>,
+): Promise<Body> {
   const { data, response } = await call;
   if (data === undefined) throw new ApiError('unreachable', response.status);
   return data;

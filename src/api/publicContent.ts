@@ -28,7 +28,11 @@ export interface PublicContent {
 }
 
 /** Downloads the resource at `path`, or returns `cached` when the server's copy is unchanged. */
-export async function fetchPublicContent(api: ApiClient, path: PublicPath, cached: PublicContent | undefined): Promise<PublicContent> {
+export async function fetchPublicContent(
+  api: ApiClient,
+  path: PublicPath,
+  cached: PublicContent | undefined,
+): Promise<PublicContent> {
   try {
     const { data, response } = await api.GET(path, { headers: { 'If-None-Match': cached?.etag } });
     if (response.status === 304 && cached !== undefined) return cached;

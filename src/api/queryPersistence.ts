@@ -1,5 +1,8 @@
 import { createSyncStoragePersister } from '@tanstack/query-sync-storage-persister';
-import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
 import type { MMKV } from 'react-native-mmkv';
 
 /** Only queries whose key starts with this scope are written to the unencrypted cache. */
@@ -8,7 +11,9 @@ export const PUBLIC_QUERY_SCOPE = 'public';
 /** Changing it discards every user's cache, so change it only with the format of the data. */
 const CACHE_FORMAT_VERSION = '1';
 
-export function createPersistOptions(cacheStorage: MMKV): PersistQueryClientProviderProps['persistOptions'] {
+export function createPersistOptions(
+  cacheStorage: MMKV,
+): PersistQueryClientProviderProps['persistOptions'] {
   const persister = createSyncStoragePersister({
     key: 'queries',
     throttleTime: 400,
@@ -36,7 +41,8 @@ export function createPersistOptions(cacheStorage: MMKV): PersistQueryClientProv
     maxAge: Infinity,
     dehydrateOptions: {
       // The default saves only successful queries, so one failed refresh would drop the data.
-      shouldDehydrateQuery: (query) => query.queryKey[0] === PUBLIC_QUERY_SCOPE && query.state.data !== undefined,
+      shouldDehydrateQuery: (query) =>
+        query.queryKey[0] === PUBLIC_QUERY_SCOPE && query.state.data !== undefined,
       shouldDehydrateMutation: () => false,
     },
   };

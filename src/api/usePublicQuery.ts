@@ -1,5 +1,10 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { fetchPublicContent, type PublicBody, type PublicContent, type PublicPath } from './publicContent';
+import {
+  fetchPublicContent,
+  type PublicBody,
+  type PublicContent,
+  type PublicPath,
+} from './publicContent';
 import { PUBLIC_QUERY_SCOPE } from './queryPersistence';
 import { useApi } from './useApi';
 
@@ -7,7 +12,9 @@ const STALE_TIME_MS = 5 * 60_000;
 const REFETCH_INTERVAL_MS = 60 * 60_000;
 
 /** Reads a public resource through the persisted cache. Cached data survives a failed refresh. */
-export function usePublicQuery<Path extends PublicPath>(path: Path): UseQueryResult<PublicBody<Path>> {
+export function usePublicQuery<Path extends PublicPath>(
+  path: Path,
+): UseQueryResult<PublicBody<Path>> {
   const api = useApi();
   return useQuery({
     queryKey: [PUBLIC_QUERY_SCOPE, path],
@@ -28,7 +35,11 @@ export function useReloadPublicContent(): () => Promise<void> {
   const filters = { queryKey: [PUBLIC_QUERY_SCOPE] };
   return () => {
     for (const { queryKey, state } of queryClient.getQueryCache().findAll(filters)) {
-      queryClient.setQueryData<PublicContent>(queryKey, (content) => content && { ...content, etag: null }, { updatedAt: state.dataUpdatedAt });
+      queryClient.setQueryData<PublicContent>(
+        queryKey,
+        (content) => content && { ...content, etag: null },
+        { updatedAt: state.dataUpdatedAt },
+      );
     }
     return queryClient.invalidateQueries({ ...filters, refetchType: 'all' });
   };

@@ -21,7 +21,12 @@ export function openUserStorage(): MMKV {
     encryptionKey = generateEncryptionKey();
     SecureStore.setItem(ENCRYPTION_KEY_NAME, encryptionKey, KEY_STORE_OPTIONS);
   }
-  return createMMKV({ id: USER_STORAGE_ID, encryptionKey, encryptionType: 'AES-256' });
+  return createMMKV({
+    id: USER_STORAGE_ID,
+    encryptionKey,
+    encryptionType: 'AES-256',
+    recoveryStrategy: 'recover-on-error',
+  });
 }
 
 function generateEncryptionKey(): string {

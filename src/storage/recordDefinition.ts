@@ -11,15 +11,23 @@ export interface RecordDefinition<Value> {
 
 const envelopeSchema = z.object({ version: z.int().check(z.positive()), data: z.unknown() });
 
-export function serializeRecord<Value>({ migrations = [] }: RecordDefinition<Value>, data: Value): string {
+export function serializeRecord<Value>(
+  { migrations = [] }: RecordDefinition<Value>,
+  data: Value,
+): string {
   return JSON.stringify({ version: migrations.length + 1, data });
 }
 
 /** Returns the value in its current version, or `undefined` when `json` is not a valid record. */
-export function parseRecord<Value>({ schema, migrations = [] }: RecordDefinition<Value>, json: string): Value | undefined {
+export function parseRecord<Value>(
+  { schema, migrations = [] }: RecordDefinition<Value>,
+  json: string,
+): Value | undefined {
   try {
     const { version, data } = envelopeSchema.parse(JSON.parse(json));
-    return schema.parse(migrations.slice(version - 1).reduce((value, migrate) => migrate(value), data));
+    return schema.parse(
+      migrations.slice(version - 1).reduce((value, migrate) => migrate(value), data),
+    );
   } catch {
     return undefined;
   }

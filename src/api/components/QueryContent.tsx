@@ -11,7 +11,11 @@ interface QueryContentProps<Data> {
 }
 
 /** Renders the query's data when it has any; otherwise its error with Retry, or `skeleton`. */
-export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>): ReactNode {
+export function QueryContent<Data>({
+  query,
+  skeleton,
+  children,
+}: QueryContentProps<Data>): ReactNode {
   const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);
   if (query.error !== null) {

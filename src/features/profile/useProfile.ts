@@ -9,6 +9,9 @@ interface ProfileState {
 
 export function useProfile(): ProfileState {
   const [profile, updateRecord] = useStoredRecord(profileRecord);
-  const updateProfile = useCallback((changes: Partial<Profile>) => updateRecord((current) => ({ ...current, ...changes })), [updateRecord]);
+  const updateProfile = useCallback(
+    (changes: Partial<Profile>) => updateRecord((current) => ({ ...current, ...changes })),
+    [updateRecord],
+  );
   return { profile, updateProfile };
 }

@@ -1,0 +1,27 @@
+import '@expo/metro-runtime';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import type { Services } from '@/services';
+import { createDeviceServices } from '@/shell/deviceServices';
+import { registerApp } from '@/shell/registerApp';
+import { DEMO_HOTLINE_PHONE, SERVER_PORT } from './constants';
+import { createBrowserServices } from './preview/browserServices';
+import { getPreviewOverrides } from './preview/overrides';
+
+const isBrowser = Platform.OS === 'web';
+
+/** The server runs on the machine that serves the bundle. */
+function getApiUrl(): string {
+  const metroUrl = isBrowser ? window.location.href : `http://${Constants.expoConfig?.hostUri}`;
+  return `http://${new URL(metroUrl).hostname}:${SERVER_PORT}`;
+}
+
+function createDevServices(): Services {
+  const config = {
+    apiUrl: getPreviewOverrides().apiUrl ?? getApiUrl(),
+    hotlinePhone: DEMO_HOTLINE_PHONE,
+  };
+  return isBrowser ? createBrowserServices(config) : createDeviceServices(config);
+}
+
+registerApp(createDevServices);

@@ -1,0 +1,14 @@
+import { createMMKV } from 'react-native-mmkv';
+import type { AppConfig } from '@/config/appConfig';
+import type { Services } from '@/services';
+import { openCacheStorage } from '@/storage/openStorage';
+
+/** Stand-ins for the parts of a phone that a browser lacks. */
+export function createBrowserServices(config: AppConfig): Services {
+  return {
+    config,
+    cacheStorage: openCacheStorage(),
+    // In a browser MMKV writes to localStorage and cannot encrypt.
+    userStorage: createMMKV({ id: 'user' }),
+  };
+}
