@@ -1,0 +1,10 @@
+//! Moscow time, in which the association's calendar dates are stated.
+
+use chrono::{FixedOffset, NaiveDate, Utc};
+
+/// Moscow has no daylight saving time.
+pub const MOSCOW_OFFSET: FixedOffset = FixedOffset::east_opt(3 * 60 * 60).unwrap();
+
+pub fn get_moscow_today() -> NaiveDate {
+    Utc::now().with_timezone(&MOSCOW_OFFSET).date_naive()
+}

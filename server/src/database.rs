@@ -1,0 +1,102 @@
+//! PostgreSQL connections and migrations.
+
+use std::time::Duration;
+
+use anyhow::{Context, anyhow};
+use sqlx::migrate::{MigrateDatabase, Migrator};
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+use sqlx::{Connection, PgConnection, PgPool, Postgres};
+
+use crate::settings::DatabaseSettings;
+
+pub static MIGRATOR: Migrator = sqlx::migrate!();
+
+/// Well under the app's 15-second timeout, so that an outage is answered with 503.
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
+const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
+/// A connection that was used more recently is handed out without the round trip of a ping.
+const MAX_IDLE_TIME_WITHOUT_PING: Duration = Duration::from_secs(1);
+const SQLSTATE_UNKNOWN_DATABASE: &str = "3D000";
+
+/// Creates the connection pool, or fails at once with the cause if PostgreSQL is unreachable.
+pub async fn connect_pool(settings: &DatabaseSettings) -> anyhow::Result<PgPool> {
+    let options = parse_database_url(&settings.database_url)?;
+    // A pool retries until its timeout and then hides the cause; a single connection reports it.
+    let connection = open_connection(&options).await;
+    connection
+        .map_err(|error| describe_connect_error(&options, &error))?
+        .close()
+        .await?;
+
+    Ok(PgPoolOptions::new()
+        .max_connections(settings.database_max_connections.get())
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_IDLE_TIME_WITHOUT_PING {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
+        .connect_lazy_with(options))
+}
+
+/// Creates the database at `database_url` if it is missing and applies pending migrations.
+pub async fn migrate_database(database_url: &str) -> anyhow::Result<()> {
+    let options = parse_database_url(database_url)?;
+    let connection = match open_connection(&options).await {
+        Err(sqlx::Error::Database(error))
+            if error.code().as_deref() == Some(SQLSTATE_UNKNOWN_DATABASE) =>
+        {
+            Postgres::create_database(database_url)
+                .await
+                .map_err(|error| anyhow!("cannot create the database at DATABASE_URL: {error}"))?;
+            open_connection(&options).await
+        }
+        result => result,
+    };
+    let mut connection = connection.map_err(|error| describe_connect_error(&options, &error))?;
+    MIGRATOR
+        .run(&mut connection)
+        .await
+        .context("cannot migrate the database at DATABASE_URL")?;
+    Ok(connection.close().await?)
+}
+
+/// Whether `error` is an outage or a conflict that a retry can outlast, rather than a defect.
+pub fn is_transient_error(error: &sqlx::Error) -> bool {
+    use sqlx::Error::{Database, Io, PoolClosed, PoolTimedOut, Protocol, Tls};
+    // Connection exception, unknown database, transaction rollback, insufficient resources,
+    // object not in prerequisite state, operator intervention.
+    const TRANSIENT_SQLSTATE_CLASSES: [&str; 6] = ["08", "3D", "40", "53", "55", "57"];
+
+    match error {
+        Io(_) | Tls(_) | Protocol(_) | PoolTimedOut | PoolClosed => true,
+        Database(error) => error.code().is_some_and(|code| {
+            TRANSIENT_SQLSTATE_CLASSES
+                .iter()
+                .any(|class| code.starts_with(class))
+        }),
+        _ => false,
+    }
+}
+
+fn parse_database_url(database_url: &str) -> anyhow::Result<PgConnectOptions> {
+    database_url
+        .parse()
+        .map_err(|error| anyhow!("DATABASE_URL is invalid: {error}"))
+}
+
+async fn open_connection(options: &PgConnectOptions) -> sqlx::Result<PgConnection> {
+    tokio::time::timeout(CONNECT_TIMEOUT, PgConnection::connect_with(options))
+        .await
+        .map_err(std::io::Error::from)?
+}
+
+/// Names the host and port only, because the URL may hold a password.
+fn describe_connect_error(options: &PgConnectOptions, error: &sqlx::Error) -> anyhow::Error {
+    let (host, port) = (options.get_host(), options.get_port());
+    anyhow!("cannot connect to PostgreSQL at DATABASE_URL ({host}:{port}): {error}")
+}

@@ -1,0 +1,56 @@
+//! The public photo routes.
+
+use axum::extract::State;
+use axum::http::header;
+use axum::response::{IntoResponse, Response};
+use object_store::ObjectStoreExt;
+use utoipa_axum::{router::OpenApiRouter, routes};
+
+use super::photos::{get_card_location, get_full_location};
+use crate::error::{Error, Result};
+use crate::http::Path;
+use crate::state::AppState;
+use crate::validation::RecordId;
+
+pub fn create_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(get_photo))
+        .routes(routes!(get_card_photo))
+}
+
+/// Returns a photo at gallery size.
+#[utoipa::path(
+    get,
+    path = "/photos/{id}",
+    params(("id" = String, Path)),
+    responses((status = OK, content_type = "image/jpeg"))
+)]
+async fn get_photo(State(state): State<AppState>, Path(id): Path<RecordId>) -> Result<Response> {
+    serve_photo(&state, get_full_location(&id.0)).await
+}
+
+/// Returns a photo at card size.
+#[utoipa::path(
+    get,
+    path = "/photos/{id}/card",
+    params(("id" = String, Path)),
+    responses((status = OK, content_type = "image/jpeg"))
+)]
+async fn get_card_photo(
+    State(state): State<AppState>,
+    Path(id): Path<RecordId>,
+) -> Result<Response> {
+    serve_photo(&state, get_card_location(&id.0)).await
+}
+
+async fn serve_photo(state: &AppState, location: object_store::path::Path) -> Result<Response> {
+    let object = match state.file_store.get(&location).await {
+        Err(object_store::Error::NotFound { .. }) => return Err(Error::NotFound),
+        result => result?,
+    };
+    let headers = [
+        (header::CONTENT_TYPE, "image/jpeg"),
+        (header::CACHE_CONTROL, "public, max-age=31536000, immutable"),
+    ];
+    Ok((headers, object.bytes().await?).into_response())
+}

@@ -1,0 +1,58 @@
+//! The photo files that a content file refers to.
+
+use std::collections::{HashMap, HashSet};
+use std::path::{Path, PathBuf};
+
+use anyhow::{anyhow, bail};
+use futures_util::{StreamExt, stream};
+
+use super::document::RawDocument;
+use crate::error::Error;
+use crate::files::{self, FileStore};
+
+const CONCURRENT_PHOTO_COUNT: usize = 4;
+
+/// The result of each photo by its path, kept so that an error can name the record with that path.
+pub struct PhotoIds(HashMap<String, anyhow::Result<String>>);
+
+impl PhotoIds {
+    pub fn get_id(&self, path: &str) -> anyhow::Result<String> {
+        match self.0.get(path) {
+            Some(Ok(photo_id)) => Ok(photo_id.clone()),
+            Some(Err(error)) => bail!("{path}: {error:#}"),
+            None => bail!("{path}: the photo was not imported"),
+        }
+    }
+}
+
+/// Stores the photos of `document`, or only checks them if `file_store` is `None`.
+pub async fn import_photos(
+    document: &RawDocument,
+    document_file: &Path,
+    file_store: Option<&FileStore>,
+) -> PhotoIds {
+    let directory = document_file.parent().unwrap_or(document_file);
+    let paths: HashSet<&str> = document.list_photo_paths().collect();
+    let results = stream::iter(paths)
+        .map(async |path| {
+            (
+                path.to_owned(),
+                import_photo(directory.join(path), file_store).await,
+            )
+        })
+        .buffer_unordered(CONCURRENT_PHOTO_COUNT);
+    PhotoIds(results.collect().await)
+}
+
+async fn import_photo(file: PathBuf, file_store: Option<&FileStore>) -> anyhow::Result<String> {
+    let source = tokio::fs::read(file).await?.into();
+    let result = match file_store {
+        Some(file_store) => files::store_photo(file_store, source).await,
+        None => files::check_photo(source).await,
+    };
+    result.map_err(|error| match error {
+        Error::PayloadTooLarge => anyhow!("the image exceeds the size or pixel limit"),
+        Error::UnsupportedMediaType => anyhow!("the file is not a JPEG, PNG or WebP image"),
+        error => error.into(),
+    })
+}

@@ -1,0 +1,23 @@
+//! The API and back office of the «Дом в строю» app.
+
+pub mod association;
+pub mod calendar;
+pub mod catalog;
+pub mod cli;
+pub mod content_cache;
+pub mod database;
+pub mod error;
+pub mod files;
+pub mod health;
+pub mod http;
+pub mod imports;
+pub mod lookups;
+pub mod news;
+pub mod offers;
+pub mod records;
+pub mod regions;
+pub mod router;
+pub mod server;
+pub mod settings;
+pub mod state;
+pub mod validation;

@@ -1,0 +1,11 @@
+//! Status lookups: an agreement by certificate number, a certificate by participant number.
+
+mod input;
+mod number;
+mod routes;
+mod types;
+
+pub use input::{LookupInput, save_lookups};
+pub use number::{get_match_key, parse_lookup_number};
+pub use routes::create_routes;
+pub use types::{LookupKind, LookupState, StatusLookup};

@@ -1,0 +1,12 @@
+use serde_json::json;
+
+use crate::support::TestServer;
+
+#[tokio::test]
+async fn reports_ok_while_the_database_is_reachable() {
+    let server = TestServer::start().await;
+
+    let response = server.create_client().get("/health").await;
+
+    assert_eq!(response.json(), json!({ "status": "ok" }));
+}

@@ -1,0 +1,6 @@
+//! Integration tests: each starts the real server on a database of its own. They are one binary,
+//! so that the dependencies are linked once.
+
+mod health;
+mod openapi;
+mod support;
