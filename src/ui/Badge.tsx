@@ -5,7 +5,7 @@ import { INTENT_STYLES, type Intent } from './intents';
 import { joinClassNames } from './joinClassNames';
 import { Text } from './Text';
 
-type BadgeProps = { label: string; intent?: Intent; icon?: IconName };
+export type BadgeProps = { label: string; intent?: Intent; icon?: IconName };
 
 export function Badge({ label, intent = 'neutral', icon }: BadgeProps): ReactNode {
   const { containerClassName, tone } = INTENT_STYLES[intent];

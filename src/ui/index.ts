@@ -1,5 +1,5 @@
 export { ActionBar } from './ActionBar';
-export { Badge } from './Badge';
+export { Badge, type BadgeProps } from './Badge';
 export { Button, type Action } from './Button';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';
