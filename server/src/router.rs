@@ -20,6 +20,7 @@ fn create_api_routes() -> OpenApiRouter<AppState> {
         .merge(crate::catalog::create_routes())
         .merge(crate::files::create_routes())
         .merge(crate::health::create_routes())
+        .merge(crate::help_requests::create_routes())
         .merge(crate::lookups::create_routes())
         .merge(crate::news::create_routes())
         .merge(crate::offers::create_routes())

@@ -57,5 +57,7 @@ impl Server {
 
 async fn spawn_background_tasks(state: &AppState) -> anyhow::Result<()> {
     state.spawn_until_shutdown(crate::content_cache::run_refresh_loop(state.clone()));
+    crate::help_requests::spawn_background_tasks(state);
+    crate::mail::spawn_worker(state)?;
     Ok(())
 }

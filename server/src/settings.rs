@@ -8,6 +8,7 @@ use std::num::NonZeroU32;
 use axum::http::HeaderValue;
 use clap::{Args, Parser};
 use ipnet::IpNet;
+use lettre::message::Mailbox;
 use url::Url;
 
 #[derive(Clone, Parser)]
@@ -19,6 +20,9 @@ pub struct Settings {
     pub file_store: FileStoreSettings,
 
     #[command(flatten)]
+    pub mail: MailSettings,
+
+    #[command(flatten)]
     pub rate_limits: RateLimitSettings,
 
     /// Socket address to listen on; port 0 selects a free port.
@@ -28,6 +32,10 @@ pub struct Settings {
     /// Address at which specialists reach this server.
     #[arg(long, env, default_value = "http://localhost:8080")]
     pub public_url: Url,
+
+    /// Days after a help request has ended until its files are deleted.
+    #[arg(long, env, default_value = "180")]
+    pub file_retention_days: u16,
 
     /// Comma-separated origins that may call the API from a browser, or `*` for any origin.
     #[arg(long, env, value_delimiter = ',')]
@@ -55,6 +63,22 @@ pub struct FileStoreSettings {
     /// [default: data/files in the working directory].
     #[arg(long, env, hide_env_values = true)]
     pub file_store_url: Option<Url>,
+}
+
+#[derive(Clone, Args)]
+pub struct MailSettings {
+    /// SMTP server, such as smtps://user:password@host or smtp://user:password@host?tls=required.
+    /// Without it, mail waits in the outbox.
+    #[arg(long, env, hide_env_values = true)]
+    pub smtp_url: Option<String>,
+
+    /// Sender of the mail to specialists.
+    #[arg(long, env)]
+    pub mail_from: Option<Mailbox>,
+
+    /// Comma-separated addresses that receive the mail to specialists.
+    #[arg(long, env, value_delimiter = ',')]
+    pub mail_to: Vec<Mailbox>,
 }
 
 #[derive(Clone, Args)]

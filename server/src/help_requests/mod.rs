@@ -1,0 +1,35 @@
+//! Help requests. The API and the back office change them through the same functions.
+
+mod access;
+pub mod attachments;
+mod create;
+mod live;
+mod read;
+mod removal;
+mod replies;
+mod routes;
+mod state;
+mod transitions;
+mod types;
+
+pub use access::Actor;
+pub use live::Subscriptions;
+pub use removal::erase_request;
+pub use replies::{
+    MAX_FILES_PER_REPLY, MAX_SPECIALIST_TEXT_LENGTH, NewAttachment, NewReply, add_reply,
+};
+pub use routes::create_routes;
+pub use state::{Author, HelpRequestState};
+pub use transitions::{assign_request, change_state};
+pub use types::{Attachment, HelpRequestType};
+
+use crate::state::AppState;
+
+/// The back-office inbox. A request's page is this path, a slash and the request's number.
+pub const INBOX_PATH: &str = "/back-office/requests";
+
+pub fn spawn_background_tasks(state: &AppState) {
+    state.spawn_until_shutdown(live::listen_for_changes(state.clone()));
+    state.spawn_until_shutdown(attachments::run_expiry_worker(state.clone()));
+    state.spawn_until_shutdown(attachments::run_deletion_worker(state.clone()));
+}
