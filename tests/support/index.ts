@@ -1,7 +1,7 @@
 // First, because it installs the mocks that the app's modules need.
 export { act, fireEvent, screen, userEvent, waitFor, within } from 'expo-router/testing-library';
 export { createJsonResponse, createProblemResponse, faults } from '../../dev/fakeServer';
-export * from './builders';
+export * from '../../dev/fakeServer/builders';
 export { registerCleanup } from './cleanup';
 export { createPhone } from './phone';
 export { createFakeServer, createRealServer } from './servers';

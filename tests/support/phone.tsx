@@ -3,11 +3,13 @@ import { act, renderRouter, waitFor } from 'expo-router/testing-library';
 import { EventEmitter } from 'node:events';
 import { AppState, type AppStateStatus } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
+import { WebViewMapHost } from '@/native/WebViewMapHost';
 import type { Services } from '@/services';
 import { AppRoot } from '@/shell/AppRoot';
 import type { RecordDefinition } from '@/storage';
 import { UserStore } from '@/storage/UserStore';
 import { DEMO_HOTLINE_PHONE } from '../../dev/constants';
+import { createTestAttachmentFiles } from './attachmentFiles';
 import { registerCleanup } from './cleanup';
 import { startNetworkProxy } from './networkProxy';
 
@@ -29,6 +31,8 @@ export async function createPhone(server: { url: string }, overrides: Partial<Se
     config: { apiUrl: proxy.url, hotlinePhone: DEMO_HOTLINE_PHONE },
     cacheStorage: createMMKV(),
     userStorage: createMMKV(),
+    attachmentFiles: createTestAttachmentFiles(),
+    MapHost: WebViewMapHost,
     ...overrides,
   };
   let app: ReturnType<typeof renderRouter> | null = null;
