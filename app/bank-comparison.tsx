@@ -1,0 +1,1 @@
+export { BankComparisonScreen as default } from '@/features/calculator';

@@ -1,0 +1,58 @@
+import { parseAmountInput } from '@/lib/amountInput';
+import type { CalendarDate } from '@/lib/calendarDate';
+import {
+  createBirthDateSchema,
+  createEntryDateSchema,
+  type DateErrorCode,
+} from '@/lib/dateSchemas';
+import { allowBlank, createCheck, createParsedSchema } from '@/lib/fieldSchemas';
+import type * as z from 'zod/mini';
+
+export const MIN_PRICE_RUB = 500_000;
+export const MAX_PRICE_RUB = 100_000_000;
+
+type AmountErrorCode = 'invalid_format' | 'out_of_range';
+
+/** `value` is null for blank text, which is not an error, and for invalid text. */
+export type ParsedField<Value, Code> = { value: Value | null; errorCode: Code | undefined };
+
+export type FieldTexts = { price: string; birthDate: string; entryDate: string };
+
+export type ParsedFields = {
+  price: ParsedField<number, AmountErrorCode>;
+  birthDate: ParsedField<CalendarDate, DateErrorCode>;
+  entryDate: ParsedField<CalendarDate, DateErrorCode>;
+};
+
+function createAmountSchema(minRub: number): z.ZodMiniType<number, string> {
+  return createParsedSchema(parseAmountInput).check(
+    createCheck('out_of_range', (amountRub) => amountRub >= minRub && amountRub <= MAX_PRICE_RUB),
+  );
+}
+
+const priceSchema = createAmountSchema(MIN_PRICE_RUB);
+const knownSavingsSchema = createAmountSchema(0);
+
+function parseField<Value, Code extends string>(
+  schema: z.ZodMiniType<Value, string>,
+  text: string,
+): ParsedField<Value, Code> {
+  const { data = null, error } = allowBlank(schema).safeParse(text);
+  return { value: data, errorCode: error?.issues[0]?.message as Code | undefined };
+}
+
+export function parseFields(texts: FieldTexts, today: CalendarDate): ParsedFields {
+  const birthDate: ParsedFields['birthDate'] = parseField(
+    createBirthDateSchema(today),
+    texts.birthDate,
+  );
+  return {
+    price: parseField(priceSchema, texts.price),
+    birthDate,
+    entryDate: parseField(createEntryDateSchema(today, birthDate.value), texts.entryDate),
+  };
+}
+
+export function parseKnownSavings(text: string): ParsedField<number, AmountErrorCode> {
+  return parseField(knownSavingsSchema, text);
+}

@@ -1,0 +1,20 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/ui';
+
+export function CalculationNotFound(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <EmptyState
+      icon="bookmark-outline"
+      title={t('calculator.saved.notFound.title')}
+      message={t('calculator.saved.notFound.message')}
+      action={{
+        label: t('calculator.saved.notFound.action'),
+        onPress: () => router.dismissTo('/calculations'),
+      }}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRubles } from '@/lib/numberFormat';
+import { ConfirmSheet, IconButton, useToast } from '@/ui';
+import { useSavedCalculations, type SavedCalculation } from '../savedCalculations';
+
+type DeleteButtonProps = {
+  calculation: SavedCalculation;
+  onDeleted?: () => void;
+  className?: string;
+};
+
+/** Deletes a saved calculation after a confirmation. */
+export function DeleteButton({ calculation, onDeleted, className }: DeleteButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { deleteCalculation } = useSavedCalculations();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const price = formatRubles(calculation.priceRub);
+
+  function confirmDeletion(): void {
+    setIsConfirming(false);
+    deleteCalculation(calculation.id);
+    showToast(t('calculator.saved.deletedToast'));
+    onDeleted?.();
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="trash-outline"
+        variant="surface"
+        tone="onSurfaceVariant"
+        label={t('calculator.saved.deleteLabel', { price })}
+        onPress={() => setIsConfirming(true)}
+        className={className}
+      />
+      <ConfirmSheet
+        visible={isConfirming}
+        title={t('calculator.saved.deleteTitle')}
+        message={t('calculator.saved.deleteMessage', { price })}
+        confirmLabel={t('calculator.saved.confirmDelete')}
+        onConfirm={confirmDeletion}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

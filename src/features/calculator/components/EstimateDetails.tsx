@@ -1,0 +1,73 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatDuration } from '@/features/offers';
+import { MONTHS_PER_YEAR } from '@/lib/calendarDate';
+import { formatFullDate } from '@/lib/dateFormat';
+import { Card, Notice, SectionTitle } from '@/ui';
+import type { Estimate } from '../estimate';
+import { getPendingEligibilityDate } from '../participant';
+import { useProfileDates } from '../useProfileDates';
+import { EstimateLinks } from './EstimateLinks';
+import { LimitExplanation } from './LimitExplanation';
+import { LoanTermsCard } from './LoanTermsCard';
+import { ResultCard } from './ResultCard';
+import { SaveButton } from './SaveButton';
+import { SavingsNote } from './SavingsNote';
+import { SchemeNote } from './SchemeNote';
+import { ShareButton } from './ShareButton';
+
+type EstimateDetailsProps = { estimate: Estimate; onEditSavings: () => void };
+
+/** Memoized, so that a keystroke re-renders only the form. */
+export const EstimateDetails = memo(function EstimateDetails({
+  estimate,
+  onEditSavings,
+}: EstimateDetailsProps): ReactNode {
+  const { t } = useTranslation();
+  const { calculation, participant } = estimate;
+  const profileDates = useProfileDates(calculation);
+  const eligibilityDate = getPendingEligibilityDate(participant);
+  const minMembershipMonths = participant.schemeParams.minMembershipYears * MONTHS_PER_YEAR;
+
+  return (
+    <>
+      {eligibilityDate !== null && (
+        <Notice
+          intent="warning"
+          icon="time"
+          title={t('calculator.result.eligibility.title', {
+            duration: formatDuration(t, minMembershipMonths),
+          })}
+          message={t('calculator.result.eligibility.message', {
+            date: formatFullDate(eligibilityDate),
+          })}
+        />
+      )}
+      <ResultCard
+        calculation={calculation}
+        explanation={<LimitExplanation estimate={estimate} />}
+        savingsNote={<SavingsNote onEditSavings={onEditSavings} />}
+      />
+      {!profileDates.areSaved && (
+        <Notice
+          icon="person-circle"
+          title={profileDates.question}
+          message={t('calculator.budget.saveDatesMessage')}
+          action={{ label: t('calculator.budget.saveDates'), onPress: profileDates.saveDates }}
+        />
+      )}
+      <LoanTermsCard calculation={calculation} />
+      <EstimateLinks estimate={estimate} />
+      <View className="flex-row gap-2">
+        <SaveButton calculation={calculation} />
+        <ShareButton calculation={calculation} />
+      </View>
+      <SectionTitle title={t('calculator.notes.title')} />
+      <Card className="gap-4">
+        <SchemeNote topic="costs" />
+        <SchemeNote topic="discharge" />
+      </Card>
+    </>
+  );
+});

@@ -1,0 +1,84 @@
+import { useCallback, useMemo } from 'react';
+import * as z from 'zod/mini';
+import { useProfile } from '@/features/profile';
+import type { CalendarDate } from '@/lib/calendarDate';
+import { formatDateInput } from '@/lib/dateInput';
+import { useToday } from '@/lib/useToday';
+import { useStoredRecord, type RecordDefinition } from '@/storage';
+import { parseFields, type FieldTexts, type ParsedFields } from './calculatorForm';
+import type { EstimateInput } from './estimate';
+
+/** Typed text, with the date that the profile held at the time. */
+const typedDateSchema = z.nullable(
+  z.object({ text: z.string(), profileDate: z.nullable(z.string()) }),
+);
+
+const formSchema = z.object({
+  price: z.string(),
+  birthDate: typedDateSchema,
+  entryDate: typedDateSchema,
+  offerId: z.nullable(z.string()),
+});
+
+/** The form is a stored record because several screens share it and it survives a relaunch. */
+const formRecord: RecordDefinition<z.infer<typeof formSchema>> = {
+  key: 'calculatorForm',
+  schema: formSchema,
+  defaultValue: { price: '', birthDate: null, entryDate: null, offerId: null },
+};
+
+export type CalculatorForm = {
+  texts: FieldTexts;
+  fields: ParsedFields;
+  input: EstimateInput;
+  updateForm: (changes: Partial<FieldTexts & { offerId: string | null }>) => void;
+};
+
+/** Returns the typed text, unless the profile's date has changed since it was typed. */
+function getDateText(
+  typedDate: z.infer<typeof typedDateSchema>,
+  profileDate: CalendarDate | null,
+): string {
+  return typedDate?.profileDate === profileDate ? typedDate.text : formatDateInput(profileDate);
+}
+
+export function useCalculatorForm(): CalculatorForm {
+  const today = useToday();
+  const { birthDate: profileBirthDate, entryDate: profileEntryDate } = useProfile().profile;
+  const [form, updateRecord] = useStoredRecord(formRecord);
+
+  const values = useMemo(() => {
+    const texts = {
+      price: form.price,
+      birthDate: getDateText(form.birthDate, profileBirthDate),
+      entryDate: getDateText(form.entryDate, profileEntryDate),
+    };
+    const fields = parseFields(texts, today);
+    const input = {
+      priceRub: fields.price.value,
+      birthDate: fields.birthDate.value,
+      entryDate: fields.entryDate.value,
+      bankOfferId: form.offerId,
+    };
+    return { texts, fields, input };
+  }, [form, profileBirthDate, profileEntryDate, today]);
+
+  const updateForm = useCallback<CalculatorForm['updateForm']>(
+    ({ birthDate, entryDate, ...otherChanges }) =>
+      updateRecord((current) => ({
+        ...current,
+        ...otherChanges,
+        birthDate:
+          birthDate === undefined
+            ? current.birthDate
+            : { text: birthDate, profileDate: profileBirthDate },
+        entryDate:
+          entryDate === undefined
+            ? current.entryDate
+            : { text: entryDate, profileDate: profileEntryDate },
+      })),
+    [updateRecord, profileBirthDate, profileEntryDate],
+  );
+
+  return { ...values, updateForm };
+}
