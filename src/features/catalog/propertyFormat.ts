@@ -13,11 +13,10 @@ export function formatPriceFrom(t: TFunction, { priceFrom }: Property): string {
 /** «III кв. 2026». Text in a format that this version does not know is returned unchanged. */
 export function formatCompletion(t: TFunction, property: Property): string {
   const completion = parseCompletion(property.completion);
-  if (completion === null) return property.completion;
-  return t('catalog.completion', {
-    quarter: QUARTER_NUMERALS[completion.quarter - 1],
-    year: completion.year,
-  });
+  const quarter = completion && QUARTER_NUMERALS[completion.quarter - 1];
+  return quarter
+    ? t('catalog.completion', { quarter, year: completion.year })
+    : property.completion;
 }
 
 /** «Скидка 3%», or null without a discount. */
@@ -56,5 +55,7 @@ export function formatShareText(t: TFunction, property: Property, url: string): 
     `${property.name} — ${formatPriceFrom(t, property)}`,
     property.address,
     t('catalog.property.shareFooter', { url }),
-  ].join('\n');
+  ]
+    .filter(Boolean)
+    .join('\n');
 }

@@ -13,10 +13,11 @@ import { useAffordability } from '@/features/calculator';
 import { formatDate } from '@/lib/dateFormat';
 import { useToday } from '@/lib/useToday';
 import { radii } from '@/theme';
-import { ActionBar, Button, Card, Notice, SectionTitle, Text } from '@/ui';
+import { ActionBar, Button, Notice, SectionTitle, Text } from '@/ui';
 import { useProperties, type Flat, type Property } from '../queries';
 import { BenefitSection } from './BenefitSection';
 import { DatesPrompt } from './DatesPrompt';
+import { DeveloperSection } from './DeveloperSection';
 import { FlatSelector } from './FlatSelector';
 import { PropertyGallery } from './PropertyGallery';
 import { PropertyHeader } from './PropertyHeader';
@@ -34,7 +35,6 @@ export function PropertyDetail({ property }: { property: Property }): ReactNode 
   // A refresh that changes the pressed flat moves the selection back to the cheapest one.
   const selectedFlat = flats.find((flat) => flat === pressedFlat) ?? flats[0];
   const priceRub = selectedFlat?.priceRub ?? property.priceFrom;
-  const hasNote = property.developerNote !== '';
 
   return (
     <View className="flex-1 bg-background">
@@ -57,13 +57,7 @@ export function PropertyDetail({ property }: { property: Property }): ReactNode 
         </Text>
         {affordability === null && <DatesPrompt />}
         <BenefitSection property={property} priceRub={priceRub} />
-        <SectionTitle
-          title={t(hasNote ? 'catalog.property.developerNote' : 'catalog.property.developer')}
-        />
-        <Card className="gap-1">
-          <Text weight="semibold">{property.developerName}</Text>
-          {hasNote && <Text variant="label">{property.developerNote}</Text>}
-        </Card>
+        <DeveloperSection property={property} />
       </GalleryScrollView>
       <ActionBar className="flex-row flex-wrap">
         <Button

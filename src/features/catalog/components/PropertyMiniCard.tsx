@@ -15,7 +15,9 @@ interface PropertyMiniCardProps {
 export function PropertyMiniCard({ property, badge }: PropertyMiniCardProps): ReactNode {
   const { t } = useTranslation();
   const price = formatPriceFrom(t, property);
-  const details = `${property.developerName} · ${formatCompletion(t, property)}`;
+  const details = [property.developerName, formatCompletion(t, property)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Card
       padded={false}

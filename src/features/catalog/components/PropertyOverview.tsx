@@ -46,10 +46,12 @@ export function PropertyOverview({ property }: { property: Property }): ReactNod
             tone="success"
           />
         )}
-        <Fact
-          label={t('catalog.property.facts.completion')}
-          value={formatCompletion(t, property)}
-        />
+        {property.completion !== '' && (
+          <Fact
+            label={t('catalog.property.facts.completion')}
+            value={formatCompletion(t, property)}
+          />
+        )}
         <Fact
           label={t('catalog.property.facts.category')}
           value={t(`catalog.categories.${priceCategory}`, { defaultValue: '—' })}

@@ -9,6 +9,7 @@ import { useProperties, type Property } from '../queries';
 import { DEFAULT_CRITERIA, searchCatalog } from '../searchCatalog';
 import { useCatalogIndex } from '../useCatalogIndex';
 import { EmptyCatalogState } from './EmptyCatalogState';
+import { PropertyRow } from './PropertyRow';
 import { PropertyRowsSkeleton } from './skeletons';
 
 interface PropertySheetProps {
