@@ -7,12 +7,13 @@ import { registerApp } from '@/shell/registerApp';
 import { DEMO_HOTLINE_PHONE, SERVER_PORT } from './constants';
 import { createBrowserServices } from './preview/browserServices';
 import { getPreviewOverrides } from './preview/overrides';
+import { withPinList } from './standIns/withPinList';
 
 const isBrowser = Platform.OS === 'web';
+const metroUrl = isBrowser ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`;
 
 /** The server runs on the machine that serves the bundle. */
 function getApiUrl(): string {
-  const metroUrl = isBrowser ? window.location.href : `http://${Constants.expoConfig?.hostUri}`;
   return `http://${new URL(metroUrl).hostname}:${SERVER_PORT}`;
 }
 
@@ -21,7 +22,8 @@ function createDevServices(): Services {
     apiUrl: getPreviewOverrides().apiUrl ?? getApiUrl(),
     hotlinePhone: DEMO_HOTLINE_PHONE,
   };
-  return isBrowser ? createBrowserServices(config) : createDeviceServices(config);
+  const services = isBrowser ? createBrowserServices(config) : createDeviceServices(config);
+  return withPinList(services, `${metroUrl}/pin-list.html`);
 }
 
 registerApp(createDevServices);

@@ -1,9 +1,9 @@
 import { createMMKV } from 'react-native-mmkv';
 import type { AppConfig } from '@/config/appConfig';
-import { WebViewMapHost } from '@/native/WebViewMapHost';
 import type { Services } from '@/services';
 import { openCacheStorage } from '@/storage/openStorage';
 import { browserAttachmentFiles } from '../standIns/browserAttachmentFiles';
+import { IframeMapHost } from '../standIns/IframeMapHost';
 
 /** Stand-ins for the parts of a phone that a browser lacks. */
 export function createBrowserServices(config: AppConfig): Services {
@@ -13,6 +13,6 @@ export function createBrowserServices(config: AppConfig): Services {
     // In a browser MMKV writes to localStorage and cannot encrypt.
     userStorage: createMMKV({ id: 'user' }),
     attachmentFiles: browserAttachmentFiles,
-    MapHost: WebViewMapHost,
+    MapHost: IframeMapHost,
   };
 }

@@ -3,5 +3,6 @@ export { act, fireEvent, screen, userEvent, waitFor, within } from 'expo-router/
 export { createJsonResponse, createProblemResponse, faults } from '../../dev/fakeServer';
 export * from '../../dev/fakeServer/builders';
 export { registerCleanup } from './cleanup';
+export { createTestMap } from './mapHost';
 export { createPhone } from './phone';
 export { createFakeServer, createRealServer } from './servers';

@@ -3,7 +3,6 @@ import { act, renderRouter, waitFor } from 'expo-router/testing-library';
 import { EventEmitter } from 'node:events';
 import { AppState, type AppStateStatus } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
-import { WebViewMapHost } from '@/native/WebViewMapHost';
 import type { Services } from '@/services';
 import { AppRoot } from '@/shell/AppRoot';
 import type { RecordDefinition } from '@/storage';
@@ -11,6 +10,7 @@ import { UserStore } from '@/storage/UserStore';
 import { DEMO_HOTLINE_PHONE } from '../../dev/constants';
 import { createTestAttachmentFiles } from './attachmentFiles';
 import { registerCleanup } from './cleanup';
+import { createTestMap } from './mapHost';
 import { startNetworkProxy } from './networkProxy';
 
 const systemEvents = new EventEmitter().setMaxListeners(0);
@@ -32,7 +32,7 @@ export async function createPhone(server: { url: string }, overrides: Partial<Se
     cacheStorage: createMMKV(),
     userStorage: createMMKV(),
     attachmentFiles: createTestAttachmentFiles(),
-    MapHost: WebViewMapHost,
+    MapHost: createTestMap().MapHost,
     ...overrides,
   };
   let app: ReturnType<typeof renderRouter> | null = null;
