@@ -16,6 +16,7 @@ export { joinClassNames } from './joinClassNames';
 export { KeyValueRow } from './KeyValueRow';
 export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
+export { Markdown } from './Markdown';
 export { MoneyField } from './MoneyField';
 export { Notice } from './Notice';
 export { OptionSheet, type Option } from './OptionSheet';

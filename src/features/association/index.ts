@@ -1,1 +1,2 @@
+export { PrivacyScreen } from './screens/PrivacyScreen';
 export { useAssociation } from './useAssociation';
