@@ -1,2 +1,5 @@
+export { LookupNumberField } from './components/LookupNumberField';
+export { LOOKUP_NUMBER_FORMATS } from './lookupNumberFormats';
 export { profileRecord, type Profile } from './profileRecord';
+export { ProfileScreen } from './screens/ProfileScreen';
 export { useProfile } from './useProfile';

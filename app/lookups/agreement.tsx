@@ -1,0 +1,1 @@
+export { AgreementLookupScreen as default } from '@/features/lookups';

@@ -1,0 +1,1 @@
+export { CertificateLookupScreen as default } from '@/features/lookups';

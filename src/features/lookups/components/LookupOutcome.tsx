@@ -1,0 +1,37 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { hasErrorCode } from '@/api';
+import { HotlineCard } from '@/features/hotline';
+import { getLookupProgress } from '../lookupProgress';
+import type { StatusLookup } from '../queries';
+import { LookupErrorCard } from './LookupErrorCard';
+import { LookupResultCard } from './LookupResultCard';
+import { LookupSkeleton } from './LookupSkeleton';
+
+interface LookupOutcomeProps {
+  query: UseQueryResult<StatusLookup>;
+  /** Also shown for an unknown number, whose record may arrive later. */
+  saveButton: ReactNode;
+}
+
+export function LookupOutcome({ query, saveButton }: LookupOutcomeProps): ReactNode {
+  const { data: lookup, error } = query;
+  if (error !== null) {
+    const isNotFound = hasErrorCode(error, 'not_found');
+    return (
+      <>
+        <LookupErrorCard error={error} onRetry={() => query.refetch({ cancelRefetch: false })} />
+        {isNotFound && <HotlineCard />}
+        {isNotFound && saveButton}
+      </>
+    );
+  }
+  if (lookup === undefined) return <LookupSkeleton />;
+  return (
+    <>
+      <LookupResultCard lookup={lookup} />
+      {getLookupProgress(lookup.kind, lookup.state).status === 'attention' && <HotlineCard />}
+      {saveButton}
+    </>
+  );
+}

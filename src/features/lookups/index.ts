@@ -1,0 +1,1 @@
+export { AgreementLookupScreen, CertificateLookupScreen } from './screens/LookupScreen';
