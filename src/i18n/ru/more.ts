@@ -1,1 +1,17 @@
-export const more = {} as const;
+export const more = {
+  profile: {
+    prompt: 'Заполните один раз — подставим в расчёты и обращения',
+    membership: 'В НИС {{duration}}',
+    underMonth: 'меньше месяца',
+    estimate: '≈\u00a0{{amount}}',
+  },
+  lookups: 'Проверить статус',
+  calculations: 'Сохранённые расчёты',
+  favorites: 'Избранное',
+  offers: 'Предложения банков',
+  notFound: {
+    title: 'Такой страницы нет',
+    message: 'Возможно, ссылка устарела или в ней опечатка.',
+    action: 'Открыть каталог',
+  },
+} as const;

@@ -1,0 +1,3 @@
+import { collectLicenses } from './collectLicenses';
+
+console.log(JSON.stringify(collectLicenses(), null, 2));

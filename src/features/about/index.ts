@@ -1,0 +1,2 @@
+export { AboutScreen } from './screens/AboutScreen';
+export { LicensesScreen } from './screens/LicensesScreen';

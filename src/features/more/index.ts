@@ -1,0 +1,2 @@
+export { MoreScreen } from './screens/MoreScreen';
+export { NotFoundScreen } from './screens/NotFoundScreen';
