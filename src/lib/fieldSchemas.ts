@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { normalizeLookupNumber } from './lookupNumber';
 import { normalizePhone } from './phone';
-import { countCodePoints } from './text';
+import { countCodePoints, normalizeText } from './text';
 
 /** The API's field error codes. Each schema here reports one of them as its issue message. */
 export type FieldErrorCode =
@@ -31,7 +31,7 @@ function createLengthChecks(minLength: number, maxLength: number): z.core.$ZodCh
   ];
 }
 
-const trimmedTextSchema = z.string().check(z.trim());
+const trimmedTextSchema = z.string().check(z.overwrite(normalizeText));
 const requiredTextSchema = trimmedTextSchema.check(requiredCheck);
 
 /** Creates the schema of a required field; null from `parseText` is `invalid_format`. */

@@ -1,6 +1,7 @@
 import { normalizeDashes, removeWhitespace } from './text';
 
-const PHONE_PATTERN = /^(?:\+?7|8)?(\d{10})$/;
+/** No area code starts with 7 or 89, so ten such digits are a prefixed number that lacks a digit. */
+const PHONE_PATTERN = /^(?:\+?7|8|(?!7|89))(\d{10})$/;
 
 /** Returns a Russian phone number as 11 digits starting with 7, or null if `text` is not one. */
 export function normalizePhone(text: string): string | null {

@@ -1,5 +1,5 @@
 /** Soft hyphens, zero-width characters and direction marks, which pasted text often carries. */
-const INVISIBLE_MARKS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const INVISIBLE_MARKS = /[\0\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const TYPOGRAPHIC_DASHES = /[\u2010-\u2015\u2212]/g;
 
 export const NO_BREAK_SPACE = '\u00A0';
@@ -7,6 +7,11 @@ export const NO_BREAK_SPACE = '\u00A0';
 /** Returns the length in Unicode code points, as the server counts it. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
+}
+
+/** Trims `text` and removes U+0000, which PostgreSQL cannot store. */
+export function normalizeText(text: string): string {
+  return text.replace(/\0/g, '').trim();
 }
 
 export function removeInvisibleMarks(text: string): string {

@@ -19,8 +19,6 @@ export type Funding = { loanRub: number; ownFundsRub: number };
 export type MortgageResult = BorrowingCapacity &
   Funding & { monthlyRub: number; overpaymentRub: number };
 
-const BASIS_POINTS_PER_PERCENT = 100;
-
 export function calculateCapacity(participant: Participant, offer: OfferTerms): BorrowingCapacity {
   const termMonths = Math.min(countMonthsToAgeLimit(participant), offer.maxTermMonths);
   const monthlyContributionRub = participant.schemeParams.annualContributionRub / MONTHS_PER_YEAR;
@@ -33,9 +31,9 @@ export function calculateCapacity(participant: Participant, offer: OfferTerms): 
 }
 
 export function calculateMinDownPayment(priceRub: number, offer: OfferTerms): number {
-  // A percentage such as 20.1 has no exact binary form, which would misround half a ruble.
-  const basisPoints = Math.round(offer.minDownPct * BASIS_POINTS_PER_PERCENT);
-  return Math.round((priceRub * basisPoints) / (100 * BASIS_POINTS_PER_PERCENT));
+  // A percentage such as 19.9 has no exact binary form, which would misround half a ruble.
+  const partsPerMillion = Math.round(offer.minDownPct * 10_000);
+  return Math.round((priceRub * partsPerMillion) / 1_000_000);
 }
 
 /** Splits the part of the price that savings leave between the loan and own funds. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { assertProperty, mortgageInputArbitrary } from '../../../tests/support/mortgageInputs';
 import { calculateMortgage } from './calculateMortgage';
 import { createPaymentSchedule, groupPaymentsByYear, listAnnualBalances } from './paymentSchedule';
