@@ -16,15 +16,12 @@ export const lookups = {
   save: 'Сохранить номер в профиле',
   replace: 'Заменить номер в профиле',
   saved: 'Номер сохранён в профиле',
-  /** A key with the `_agreement` context replaces the certificate's wording. */
   steps: {
     received: 'Сведения получены',
-    received_agreement: 'Документы получены',
     processing: 'Оформляется',
     in_review: 'На проверке',
-    returned: 'Возвращён на доработку',
+    returned: 'Возвращено на доработку',
     signed: 'Подписано',
-    signed_agreement: 'Подписан',
     dispatched: 'Направлено участнику',
     paid: 'Средства перечислены',
     expired: 'Срок действия истёк',

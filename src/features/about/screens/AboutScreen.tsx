@@ -42,7 +42,7 @@ export function AboutScreen(): ReactNode {
           />
           <Text variant="headline">{t('about.appName')}</Text>
           <Text variant="label" tone="onSurfaceVariant" className="text-center">
-            {t('about.version', { version: Constants.expoConfig?.version })}
+            {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
           </Text>
         </View>
         <Card className="gap-2">

@@ -33,7 +33,7 @@ export function LookupResultCard({ lookup }: { lookup: StatusLookup }): ReactNod
       {steps.length > 0 && (
         <Timeline
           steps={steps.map((step) => ({
-            label: t(`lookups.steps.${step.state}`, { context: kind }),
+            label: t(`lookups.steps.${step.state}`),
             status: step.status,
             time: step.state === state ? formatShortDate(updatedAt, today) : undefined,
           }))}
