@@ -14,6 +14,7 @@ pub mod http;
 pub mod imports;
 pub mod lookups;
 pub mod mail;
+pub mod map;
 pub mod news;
 pub mod offers;
 pub mod records;

@@ -23,6 +23,9 @@ pub struct Settings {
     pub mail: MailSettings,
 
     #[command(flatten)]
+    pub map: MapSettings,
+
+    #[command(flatten)]
     pub rate_limits: RateLimitSettings,
 
     /// Socket address to listen on; port 0 selects a free port.
@@ -79,6 +82,17 @@ pub struct MailSettings {
     /// Comma-separated addresses that receive the mail to specialists.
     #[arg(long, env, value_delimiter = ',')]
     pub mail_to: Vec<Mailbox>,
+}
+
+#[derive(Clone, Args)]
+pub struct MapSettings {
+    /// Public Mapbox token (pk.…). Without it, the app goes straight to Yandex Maps.
+    #[arg(long, env, hide_env_values = true)]
+    pub mapbox_access_token: Option<String>,
+
+    /// Key of the Yandex Maps JavaScript API, restricted by Referer to this server's host.
+    #[arg(long, env, hide_env_values = true)]
+    pub yandex_maps_api_key: Option<String>,
 }
 
 #[derive(Clone, Args)]

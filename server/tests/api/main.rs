@@ -2,5 +2,6 @@
 //! so that the dependencies are linked once.
 
 mod health;
+mod map;
 mod openapi;
 mod support;
