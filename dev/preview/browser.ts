@@ -10,7 +10,11 @@ export const CONTEXT_OPTIONS: BrowserContextOptions = {
 
 /** Selects the browser that CHROMIUM_PATH names, or else `chromium` on PATH. */
 export function getLaunchOptions(): LaunchOptions {
-  return { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') };
+  return {
+    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    // A request that no test intercepts fails instead of leaving the machine.
+    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+  };
 }
 
 export interface PreviewOptions extends PreviewOverrides {

@@ -25,18 +25,20 @@ export async function captureScene(
     setUp,
     interact,
     expectedText,
+    waitUntilReady,
     scrollToText,
     ...previewOptions
   } = scene;
   const server = await startFakeServer({ ...createDemoData(), ...data });
   const page = await browser.newPage({ ...CONTEXT_OPTIONS, deviceScaleFactor: 2, hasTouch: true });
   page.on('pageerror', (error) => console.error(`${name}: ${error.message}`));
+  let cleanUp: void | (() => Promise<void>) = undefined;
 
   try {
     const session = await page.context().newCDPSession(page);
     if (variants[0]) await emulatePhone(page, session, variants[0]);
     Object.entries(faults).forEach(([pathPrefix, fault]) => server.setFault(pathPrefix, fault));
-    await setUp?.(page, server);
+    cleanUp = await setUp?.(page, server);
     await openPreview(page, previewUrl + route, { apiUrl: server.url, ...previewOptions });
     await page.locator('#root > *').first().waitFor();
     await interact?.(page, server);
@@ -52,6 +54,7 @@ export async function captureScene(
         });
       }
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await waitUntilReady?.(page);
       await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, variant.name, `${name}.png`) });
     }
   } catch (error) {
@@ -59,6 +62,7 @@ export async function captureScene(
     throw error;
   } finally {
     await page.close();
+    await cleanUp?.();
     await server.stop();
   }
 }
