@@ -3,6 +3,7 @@
 use clap::{Parser, Subcommand};
 use tokio::signal::unix::{SignalKind, signal};
 
+use crate::back_office::access::SpecialistCommand;
 use crate::imports::ImportCommand;
 use crate::server::Server;
 use crate::settings::{DatabaseSettings, Settings};
@@ -26,6 +27,9 @@ enum Command {
     /// Load records from a file, all or nothing.
     #[command(subcommand)]
     Import(ImportCommand),
+    /// Manage the accounts of the back office.
+    #[command(subcommand)]
+    Specialist(SpecialistCommand),
 }
 
 impl Cli {
@@ -38,6 +42,7 @@ impl Cli {
                 Ok(())
             }
             Command::Import(command) => command.run().await,
+            Command::Specialist(command) => command.run().await,
         }
     }
 }

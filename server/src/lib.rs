@@ -1,6 +1,7 @@
 //! The API and back office of the «Дом в строю» app.
 
 pub mod association;
+pub mod back_office;
 pub mod calendar;
 pub mod catalog;
 pub mod cli;

@@ -30,6 +30,7 @@ fn create_api_routes() -> OpenApiRouter<AppState> {
 pub fn create_router(state: AppState) -> Router {
     let routes = Router::from(create_api_routes())
         .merge(crate::map::create_routes())
+        .merge(crate::back_office::create_router(&state))
         .fallback(async || Error::RouteNotFound)
         .method_not_allowed_fallback(async || Error::MethodNotAllowed);
     middleware::apply_middleware(routes, &state.settings).with_state(state)

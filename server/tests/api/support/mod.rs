@@ -3,12 +3,14 @@
 mod client;
 mod database;
 mod server;
+mod specialist;
 
 use std::time::Duration;
 
 pub use client::{TestClient, TestResponse};
 pub use database::TestDatabase;
 pub use server::TestServer;
+pub use specialist::{SPECIALIST_PASSWORD, TestSpecialist};
 
 const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
 const POLL_INTERVAL: Duration = Duration::from_millis(25);
