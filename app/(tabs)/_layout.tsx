@@ -1,10 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnreadRequestCount } from '@/features/help';
 import { createTabIcon, TabBar } from '@/ui';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
+  const unreadRequestCount = useUnreadRequestCount();
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen
@@ -26,6 +28,7 @@ export default function TabsLayout(): ReactNode {
         options={{
           title: t('ui.tabs.help'),
           tabBarIcon: createTabIcon('chatbubbles-outline', 'chatbubbles'),
+          tabBarBadge: unreadRequestCount,
         }}
       />
       <Tabs.Screen

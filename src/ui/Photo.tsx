@@ -48,7 +48,8 @@ export function Photo({
           recyclingKey={uri}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
-          cachePolicy="memory-disk"
+          // A cached copy of a local file would outlive the file's deletion.
+          cachePolicy={source.startsWith('file:') ? 'memory' : 'memory-disk'}
           transition={motion.fade.duration}
           onError={() => setFailedUris((uris) => [...uris, source])}
           style={StyleSheet.absoluteFill}

@@ -1,3 +1,4 @@
+export { PhotoViewer } from './components/PhotoViewer';
 export { PropertyRow } from './components/PropertyRow';
 export { PropertySheet } from './components/PropertySheet';
 export { useFavoriteCount } from './favorites';

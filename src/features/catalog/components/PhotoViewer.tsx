@@ -13,7 +13,7 @@ import { PhotoLabel } from './PhotoLabel';
 const DISMISS_DISTANCE = 120;
 
 interface PhotoViewerProps {
-  photos: { uri: string; previewUri: string }[];
+  photos: { uri: string; previewUri?: string }[];
   initialIndex: number;
   onClose: () => void;
 }

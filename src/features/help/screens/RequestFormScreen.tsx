@@ -1,0 +1,40 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { v4 as generateUuid } from 'uuid';
+import { profileRecord } from '@/features/profile';
+import { useUserStore, type UserStore } from '@/storage';
+import { RequestForm } from '../components/form/RequestForm';
+import { parseRequestType } from '../requestRules';
+import { getRequestHref } from '../routes';
+import { findItem } from '../store/listRecords';
+import { requestDraftsRecord, type RequestDraft } from '../store/records';
+
+type FormParams = { type?: string; propertyId?: string; draftId?: string };
+
+export function RequestFormScreen(): ReactNode {
+  const params = useLocalSearchParams<FormParams>();
+  const store = useUserStore();
+  const [initialDraft] = useState(
+    () => findItem(store, requestDraftsRecord, params.draftId) ?? createDraft(store, params),
+  );
+
+  if (initialDraft.isQueued) return <Redirect href={getRequestHref(initialDraft.id)} />;
+  return <RequestForm initialDraft={initialDraft} />;
+}
+
+/** Takes the name and the phone from the profile, or else from the newest draft. */
+function createDraft(store: UserStore, { type, propertyId }: FormParams): RequestDraft {
+  const profile = store.readRecord(profileRecord);
+  const newestDraft = store.readRecord(requestDraftsRecord).at(-1);
+  return {
+    id: generateUuid(),
+    type: parseRequestType(type) ?? 'mortgage',
+    name: profile.name || newestDraft?.name || '',
+    phone: profile.phone || newestDraft?.phone || '',
+    text: '',
+    propertyId: propertyId || null,
+    updatedAt: new Date().toISOString(),
+    isQueued: false,
+    refusal: null,
+  };
+}

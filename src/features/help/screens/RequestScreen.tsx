@@ -1,0 +1,40 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineBanner } from '@/api';
+import { useRecordSelector } from '@/storage';
+import { Screen, StackHeader } from '@/ui';
+import { MissingRequestView } from '../components/request/MissingRequestView';
+import { QueuedRequestView } from '../components/request/QueuedRequestView';
+import { SentRequestView } from '../components/request/SentRequestView';
+import { useRefreshQuery, useSentRequests } from '../queries';
+import { getDraftHref, HELP_HREF } from '../routes';
+import { findById } from '../store/listRecords';
+import { requestDraftsRecord } from '../store/records';
+
+export function RequestScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const refreshQuery = useRefreshQuery();
+  const request = findById(useSentRequests(), id);
+  const draft = useRecordSelector(requestDraftsRecord, (drafts) => findById(drafts, id));
+  const title = request
+    ? t('help.request.numberedTitle', { number: request.number })
+    : t('help.request.title');
+
+  function renderBody(): ReactNode {
+    if (request) return <SentRequestView request={request} />;
+    if (draft?.isQueued) return <QueuedRequestView draft={draft} />;
+    // The server has refused the draft, and the form shows why.
+    if (draft) return <Redirect href={getDraftHref(draft.id)} />;
+    return <MissingRequestView refreshQuery={refreshQuery} />;
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={title} fallbackHref={HELP_HREF} />
+      {request && <OfflineBanner queries={[refreshQuery]} className="px-4 pb-3" />}
+      {renderBody()}
+    </Screen>
+  );
+}
