@@ -2,8 +2,8 @@
 
 use std::time::Duration;
 
-use anyhow::{Context, anyhow};
-use sqlx::migrate::{MigrateDatabase, Migrator};
+use anyhow::{Context, anyhow, ensure};
+use sqlx::migrate::{MigrateDatabase, Migration, Migrator};
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 use sqlx::{Connection, PgConnection, PgPool, Postgres};
 
@@ -17,16 +17,17 @@ const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
 /// A connection that was used more recently is handed out without the round trip of a ping.
 const MAX_IDLE_TIME_WITHOUT_PING: Duration = Duration::from_secs(1);
 const SQLSTATE_UNKNOWN_DATABASE: &str = "3D000";
+const SQLSTATE_UNKNOWN_TABLE: &str = "42P01";
 
-/// Creates the connection pool, or fails at once with the cause if PostgreSQL is unreachable.
+/// Creates the connection pool, or fails at once if the database is unreachable or not migrated.
 pub async fn connect_pool(settings: &DatabaseSettings) -> anyhow::Result<PgPool> {
     let options = parse_database_url(&settings.database_url)?;
     // A pool retries until its timeout and then hides the cause; a single connection reports it.
-    let connection = open_connection(&options).await;
-    connection
-        .map_err(|error| describe_connect_error(&options, &error))?
-        .close()
-        .await?;
+    let mut connection = open_connection(&options)
+        .await
+        .map_err(|error| describe_connect_error(&options, &error))?;
+    check_migrations(&mut connection).await?;
+    connection.close().await?;
 
     Ok(PgPoolOptions::new()
         .max_connections(settings.database_max_connections.get())
@@ -47,9 +48,7 @@ pub async fn connect_pool(settings: &DatabaseSettings) -> anyhow::Result<PgPool>
 pub async fn migrate_database(database_url: &str) -> anyhow::Result<()> {
     let options = parse_database_url(database_url)?;
     let connection = match open_connection(&options).await {
-        Err(sqlx::Error::Database(error))
-            if error.code().as_deref() == Some(SQLSTATE_UNKNOWN_DATABASE) =>
-        {
+        Err(error) if has_sqlstate(&error, SQLSTATE_UNKNOWN_DATABASE) => {
             Postgres::create_database(database_url)
                 .await
                 .map_err(|error| anyhow!("cannot create the database at DATABASE_URL: {error}"))?;
@@ -67,20 +66,39 @@ pub async fn migrate_database(database_url: &str) -> anyhow::Result<()> {
 
 /// Whether `error` is an outage or a conflict that a retry can outlast, rather than a defect.
 pub fn is_transient_error(error: &sqlx::Error) -> bool {
-    use sqlx::Error::{Database, Io, PoolClosed, PoolTimedOut, Protocol, Tls};
+    use sqlx::Error::{Io, PoolClosed, PoolTimedOut, Protocol, Tls};
     // Connection exception, unknown database, transaction rollback, insufficient resources,
     // object not in prerequisite state, operator intervention.
     const TRANSIENT_SQLSTATE_CLASSES: [&str; 6] = ["08", "3D", "40", "53", "55", "57"];
 
-    match error {
-        Io(_) | Tls(_) | Protocol(_) | PoolTimedOut | PoolClosed => true,
-        Database(error) => error.code().is_some_and(|code| {
-            TRANSIENT_SQLSTATE_CLASSES
-                .iter()
-                .any(|class| code.starts_with(class))
-        }),
-        _ => false,
+    matches!(
+        error,
+        Io(_) | Tls(_) | Protocol(_) | PoolTimedOut | PoolClosed
+    ) || TRANSIENT_SQLSTATE_CLASSES
+        .iter()
+        .any(|class| has_sqlstate(error, class))
+}
+
+/// `prefix` is a whole SQLSTATE code or its two-character class.
+fn has_sqlstate(error: &sqlx::Error, prefix: &str) -> bool {
+    let code = error.as_database_error().and_then(|error| error.code());
+    code.is_some_and(|code| code.starts_with(prefix))
+}
+
+/// Accepts migrations of a newer release, so that instances can be upgraded one at a time.
+async fn check_migrations(connection: &mut PgConnection) -> anyhow::Result<()> {
+    let query = sqlx::query_scalar("SELECT version FROM _sqlx_migrations");
+    let applied_versions: Vec<i64> = match query.fetch_all(connection).await {
+        Err(error) if has_sqlstate(&error, SQLSTATE_UNKNOWN_TABLE) => Vec::new(),
+        result => result?,
+    };
+    for Migration { version, .. } in MIGRATOR.iter() {
+        ensure!(
+            applied_versions.contains(version),
+            "the database at DATABASE_URL lacks migration {version}; run `migrate`"
+        );
     }
+    Ok(())
 }
 
 fn parse_database_url(database_url: &str) -> anyhow::Result<PgConnectOptions> {

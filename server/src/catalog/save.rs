@@ -1,6 +1,6 @@
 //! Writes of properties.
 
-use serde_json::{Value, json};
+use serde_json::json;
 use sqlx::types::Json;
 use sqlx::{Connection, PgConnection, PgExecutor};
 
@@ -86,7 +86,7 @@ pub async fn save_specialist_edit(
              SET edited_fields = ARRAY(SELECT DISTINCT unnest(edited_fields || $2) ORDER BY 1)
              WHERE id = $1",
             property.id,
-            &list_changed_fields(&json!(stored), &json!(**property)),
+            &list_changed_fields(&stored, property),
         )
         .execute(&mut *transaction)
         .await?;
@@ -132,10 +132,12 @@ pub async fn fetch_property_input(
     }))
 }
 
-fn list_changed_fields(stored: &Value, edited: &Value) -> Vec<String> {
-    let fields = edited.as_object().into_iter().flatten();
+fn list_changed_fields(stored: &PropertyInput, edited: &PropertyInput) -> Vec<String> {
+    let is_derived = |field: &str| field == "priceFrom" && !edited.flats.is_empty();
+    let (stored_fields, edited_fields) = (json!(stored), json!(edited));
+    let fields = edited_fields.as_object().into_iter().flatten();
     fields
-        .filter(|(field, value)| stored[field] != **value)
+        .filter(|(field, value)| stored_fields[field] != **value && !is_derived(field))
         .map(|(field, _)| field.clone())
         .collect()
 }

@@ -11,8 +11,8 @@ const MAX_SOURCE_SIDE_PIXELS: u32 = 12_000;
 const MAX_DECODED_BYTES: u64 = 160 * 1024 * 1024;
 const FULL_SIDE_PIXELS: u32 = 2048;
 const FULL_JPEG_QUALITY: u8 = 85;
-const CARD_SIDE_PIXELS: u32 = 900;
-const CARD_JPEG_QUALITY: u8 = 72;
+const CARD_SIDE_PIXELS: u32 = 840;
+const CARD_JPEG_QUALITY: u8 = 68;
 
 /// JPEG files without metadata, so a camera's location tags are never published.
 pub struct Renditions {

@@ -1,8 +1,22 @@
 //! Integration tests: each starts the real server on a database of its own. They are one binary,
 //! so that the dependencies are linked once.
 
+mod association;
 mod back_office;
+mod cli;
+mod content_cache;
+mod content_import;
 mod health;
+mod lookups;
 mod map;
+mod middleware;
+mod news;
+mod offers;
 mod openapi;
+mod photos;
+mod properties;
+mod property_input;
+mod rate_limits;
+mod regions;
 mod support;
+mod validation;

@@ -83,6 +83,13 @@ impl TestResponse {
         serde_json::from_str(self.text()).unwrap()
     }
 
+    /// Returns `field` of each element of the JSON array in the body.
+    #[track_caller]
+    pub fn list_field(&self, field: &str) -> Vec<Value> {
+        let records: Vec<Value> = serde_json::from_str(self.text()).expect(self.text());
+        records.iter().map(|record| record[field].clone()).collect()
+    }
+
     #[track_caller]
     pub fn header(&self, name: &str) -> &str {
         self.headers[name].to_str().unwrap()

@@ -27,6 +27,23 @@ impl TestDatabase {
             .unwrap();
         database
     }
+
+    /// Starts an outage: terminates the open connections and refuses new ones.
+    pub async fn block_connections(&self) {
+        let name = &self.name;
+        execute_maintenance_statement(format!("ALTER DATABASE {name} ALLOW_CONNECTIONS false"))
+            .await;
+        execute_maintenance_statement(format!(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = '{name}'"
+        ))
+        .await;
+    }
+
+    pub async fn allow_connections(&self) {
+        let name = &self.name;
+        execute_maintenance_statement(format!("ALTER DATABASE {name} ALLOW_CONNECTIONS true"))
+            .await;
+    }
 }
 
 impl Drop for TestDatabase {

@@ -1,12 +1,15 @@
 //! The test harness.
 
+mod binary;
 mod client;
 mod database;
+pub mod fixtures;
 mod server;
 mod specialist;
 
 use std::time::Duration;
 
+pub use binary::{CommandOutput, create_command};
 pub use client::{TestClient, TestResponse};
 pub use database::TestDatabase;
 pub use server::TestServer;

@@ -1,4 +1,5 @@
 use std::collections::BTreeMap;
+use std::path::PathBuf;
 use std::sync::Arc;
 
 use clap::{CommandFactory, FromArgMatches};
@@ -72,10 +73,16 @@ impl TestServer {
         TestClient::new(&self.url, None)
     }
 
+    /// Writes a file into `self.directory` and returns its path.
+    pub fn write_file(&self, file_name: &str, contents: impl AsRef<[u8]>) -> PathBuf {
+        let path = self.directory.path().join(file_name);
+        std::fs::write(&path, contents).unwrap();
+        path
+    }
+
     /// Loads `content` as `import content` does. Photo paths are relative to `self.directory`.
     pub async fn import_content(&self, content: Value) {
-        let file = self.directory.path().join("content.json");
-        std::fs::write(&file, content.to_string()).unwrap();
+        let file = self.write_file("content.json", content.to_string());
         import_content(&self.state.pool, &self.state.file_store, &file, false)
             .await
             .unwrap();
