@@ -9,6 +9,7 @@ export interface FakeData {
   association: Schemas['Association'];
   news: Schemas['NewsItem'][];
   lookups: Schemas['StatusLookup'][];
+  helpRequests: Schemas['HelpRequest'][];
 }
 
 export function createEmptyData(): FakeData {
@@ -31,5 +32,6 @@ export function createEmptyData(): FakeData {
     association: { name: null, hotlinePhone: null, privacyText: null, contactEmail: null },
     news: [],
     lookups: [],
+    helpRequests: [],
   };
 }

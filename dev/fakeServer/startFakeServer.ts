@@ -10,10 +10,11 @@ import { listenOnLoopback, type Listener } from '../listenOnLoopback';
 import { contentRoutes } from './contentRoutes';
 import { createEmptyData, type FakeData } from './data';
 import type { Fault } from './faults';
+import { helpRoutes } from './helpRoutes';
 import { createProblemResponse, type FakeResponse } from './responses';
 import { matchPath } from './route';
 
-const ROUTES = [...contentRoutes];
+const ROUTES = [...contentRoutes, ...helpRoutes];
 
 const CORS_HEADERS = {
   'Access-Control-Allow-Origin': '*',

@@ -2,6 +2,7 @@
 export { act, fireEvent, screen, userEvent, waitFor, within } from 'expo-router/testing-library';
 export { createJsonResponse, createProblemResponse, faults } from '../../dev/fakeServer';
 export * from '../../dev/fakeServer/builders';
+export * from '../../dev/fakeServer/helpBuilders';
 export { registerCleanup } from './cleanup';
 export { createTestMap } from './mapHost';
 export { createPhone } from './phone';
