@@ -9,24 +9,13 @@ function convertBounds({ west, south, east, north }) {
   return [west, south, east, north];
 }
 
-/**
- * Centers the camera in the part of the map that the app does not cover.
- * @param {Camera} camera
- * @returns {[number, number]}
- */
-function getOffset({ bottomInset }) {
-  return [0, -bottomInset / 2];
-}
-
-/**
- * The padding is symmetric, because Mapbox keeps it and an uneven one would shift later moves.
- * @param {Camera} camera
- */
-function getFitOptions(camera) {
-  const vertical = FIT_PADDING_PX + camera.bottomInset / 2;
+/** @param {Camera} camera */
+function getFitOptions({ bottomInset }) {
+  const side = FIT_PADDING_PX;
+  // By default Mapbox keeps the padding, which would shift every later move.
   return {
-    offset: getOffset(camera),
-    padding: { top: vertical, bottom: vertical, left: FIT_PADDING_PX, right: FIT_PADDING_PX },
+    padding: { top: side, right: side, bottom: side + bottomInset, left: side },
+    retainPadding: false,
   };
 }
 
@@ -78,7 +67,7 @@ async function createMapboxAdapter({ container, camera, isDark, onMoveEnd, onPre
         map.easeTo({
           center: target.center,
           zoom: target.zoom,
-          offset: getOffset(target),
+          offset: [0, -target.bottomInset / 2],
           duration,
         });
       }
