@@ -6,6 +6,7 @@ import { createBirthDateSchema, createEntryDateSchema } from '@/lib/dateSchemas'
 import {
   allowBlank,
   certificateNumberSchema,
+  createCheck,
   createParsedSchema,
   nameSchema,
   participantNumberSchema,
@@ -14,6 +15,12 @@ import {
 import { formatParticipantNumber } from '@/lib/lookupNumber';
 import { formatPhone } from '@/lib/phone';
 import type { Profile } from './profileRecord';
+
+export const MAX_KNOWN_SAVINGS_RUB = 100_000_000;
+
+export const knownSavingsSchema = createParsedSchema(parseAmountInput).check(
+  createCheck('out_of_range', (amountRub) => amountRub <= MAX_KNOWN_SAVINGS_RUB),
+);
 
 export interface ProfileFormValues {
   name: string;
@@ -64,7 +71,7 @@ export function createProfileFormSchema(
       regionCode: z.nullable(z.string()),
       birthDate: allowBlank(birthDateSchema),
       entryDate: allowBlank(createEntryDateSchema(today, birthDate)),
-      knownSavingsRub: allowBlank(createParsedSchema(parseAmountInput)),
+      knownSavingsRub: allowBlank(knownSavingsSchema),
       isRepeatBuyer: z.boolean(),
       isFamilyEligible: z.boolean(),
       participantNumber: allowBlank(participantNumberSchema),

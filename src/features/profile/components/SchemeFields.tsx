@@ -3,9 +3,11 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { addCalendarYears } from '@/lib/calendarDate';
 import { MIN_AGE_YEARS, type DateErrorCode } from '@/lib/dateSchemas';
+import { formatRubles } from '@/lib/numberFormat';
 import { useToday } from '@/lib/useToday';
 import { Card, DateField, MoneyField, SwitchRow } from '@/ui';
 import { getInputProps } from '../getInputProps';
+import { MAX_KNOWN_SAVINGS_RUB } from '../profileForm';
 import type { ProfileFieldsProps } from './ContactFields';
 
 export function SchemeFields({ control }: ProfileFieldsProps): ReactNode {
@@ -38,7 +40,10 @@ export function SchemeFields({ control }: ProfileFieldsProps): ReactNode {
             {...getInputProps(field)}
             label={t('profile.knownSavings.label')}
             hint={t('profile.knownSavings.hint')}
-            error={error && t('profile.knownSavings.invalid')}
+            error={
+              error &&
+              t('profile.knownSavings.invalid', { max: formatRubles(MAX_KNOWN_SAVINGS_RUB) })
+            }
           />
         )}
       />
