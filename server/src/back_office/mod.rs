@@ -9,6 +9,7 @@ mod form;
 pub mod format;
 mod layout;
 mod paging;
+mod requests;
 mod routes;
 
 use axum::Router;
@@ -42,6 +43,7 @@ pub fn create_protected_routes() -> Routes {
         .route("/back-office/", redirect_home)
         .route("/back-office/{*path}", any(async || Error::RouteNotFound))
         .merge(access::create_routes())
+        .merge(requests::create_routes())
 }
 
 pub fn create_router(state: &AppState) -> Router<AppState> {

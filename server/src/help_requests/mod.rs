@@ -15,9 +15,7 @@ mod types;
 pub use access::Actor;
 pub use live::Subscriptions;
 pub use removal::erase_request;
-pub use replies::{
-    MAX_FILES_PER_REPLY, MAX_SPECIALIST_TEXT_LENGTH, NewAttachment, NewReply, add_reply,
-};
+pub use replies::{MAX_FILES_PER_REPLY, NewAttachment, NewReply, add_reply};
 pub use routes::create_routes;
 pub use state::{Author, HelpRequestState};
 pub use transitions::{assign_request, change_state};
@@ -25,8 +23,12 @@ pub use types::{Attachment, HelpRequestType};
 
 use crate::state::AppState;
 
-/// The back-office inbox. A request's page is this path, a slash and the request's number.
 pub const INBOX_PATH: &str = "/back-office/requests";
+
+/// Returns the path of the request's back-office page.
+pub fn get_request_path(number: i64) -> String {
+    format!("{INBOX_PATH}/{number}")
+}
 
 pub fn spawn_background_tasks(state: &AppState) {
     state.spawn_until_shutdown(live::listen_for_changes(state.clone()));

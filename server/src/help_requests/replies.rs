@@ -8,13 +8,13 @@ use uuid::Uuid;
 use super::access::{Actor, LockedRequest, lock_request};
 use super::attachments::sanitize_file_name;
 use super::types::InsertOutcome;
-use super::{Author, INBOX_PATH};
+use super::{Author, get_request_path};
 use crate::error::{Error, Result};
 use crate::mail::{self, Mail};
 use crate::validation::{FieldErrorCode, FieldErrors};
 
 pub const MAX_USER_TEXT_LENGTH: usize = 2000;
-pub const MAX_SPECIALIST_TEXT_LENGTH: usize = 10_000;
+const MAX_SPECIALIST_TEXT_LENGTH: usize = 10_000;
 pub const MAX_FILES_PER_REPLY: usize = 10;
 const MAX_FILE_NAME_LENGTH: usize = 255;
 const MAX_USER_REPLIES_PER_REQUEST: i64 = 500;
@@ -157,6 +157,6 @@ fn build_reply_mail(request: &LockedRequest) -> Mail {
     Mail {
         subject: format!("Новое сообщение в обращении № {}", request.number),
         body: request.request_type.get_label().to_owned(),
-        link_path: format!("{INBOX_PATH}/{}", request.number),
+        link_path: get_request_path(request.number),
     }
 }

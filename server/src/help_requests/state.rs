@@ -1,5 +1,7 @@
 //! The help request state machine.
 
+use std::fmt;
+
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
@@ -53,6 +55,13 @@ impl HelpRequestState {
 
     pub fn is_deletable(self) -> bool {
         self == Self::Closed
+    }
+}
+
+/// Writes the API name.
+impl fmt::Display for HelpRequestState {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        self.serialize(formatter)
     }
 }
 

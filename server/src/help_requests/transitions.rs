@@ -38,19 +38,25 @@ pub async fn change_state(
     Ok(transaction.commit().await?)
 }
 
-/// Sets or clears the assignee. The user does not see it, so `updated_at` keeps its value.
+/// Sets or clears the assignee. An unknown or disabled specialist is [`Error::NotFound`].
+/// The user does not see the assignee, so `updated_at` keeps its value.
 pub async fn assign_request(
     pool: &PgPool,
     request_id: Uuid,
     assignee_id: Option<Uuid>,
 ) -> Result<()> {
-    sqlx::query!(
-        "UPDATE help_requests SET assignee_id = $2 WHERE id = $1",
+    let result = sqlx::query!(
+        "UPDATE help_requests SET assignee_id = $2
+         WHERE id = $1
+             AND ($2::uuid IS NULL OR $2 IN (SELECT id FROM specialists WHERE disabled_at IS NULL))",
         request_id,
-        assignee_id
+        assignee_id,
     )
     .execute(pool)
     .await?;
+    if result.rows_affected() == 0 {
+        return Err(Error::NotFound);
+    }
     Ok(())
 }
 

@@ -1,5 +1,7 @@
 //! A help request as the API returns it.
 
+use std::fmt;
+
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -25,6 +27,13 @@ impl HelpRequestType {
             Self::Repeat => "Повторная ипотека",
             Self::Lawyer => "Вопрос юристу",
         }
+    }
+}
+
+/// Writes the API name.
+impl fmt::Display for HelpRequestType {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        self.serialize(formatter)
     }
 }
 
