@@ -1,2 +1,3 @@
 mod guard;
+mod requests;
 mod sign_in;

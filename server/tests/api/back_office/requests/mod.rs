@@ -1,0 +1,3 @@
+mod actions;
+mod inbox;
+mod reply_form;

@@ -1,0 +1,9 @@
+mod attachments;
+mod create;
+mod file_cleanup;
+mod list;
+mod live;
+mod mail;
+mod ownership;
+mod replies;
+mod transitions;
