@@ -2,13 +2,18 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnreadRequestCount } from '@/features/help';
+import { renderScreenWithErrorBoundary } from '@/shell/ScreenErrorBoundary';
 import { createTabIcon, TabBar } from '@/ui';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const unreadRequestCount = useUnreadRequestCount();
   return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenWithErrorBoundary}
+    >
       <Tabs.Screen
         name="index"
         options={{

@@ -1,8 +1,7 @@
-import { execFile } from 'node:child_process';
 import { createServer } from 'node:http';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import sirv from 'sirv';
+import { runExpoCommand } from '../expoCli';
 import { listenOnLoopback, type Listener } from '../listenOnLoopback';
 import { DEV_DIRECTORY, OUTPUT_DIRECTORY } from '../paths';
 
@@ -11,10 +10,7 @@ const PREVIEW_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'preview');
 /** Exports the dev entry as a static site. */
 export async function buildPreview(): Promise<void> {
   const args = ['export', '--platform', 'web', '--no-minify', '--output-dir', PREVIEW_DIRECTORY];
-  await promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    cwd: DEV_DIRECTORY,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  await runExpoCommand(args, DEV_DIRECTORY);
 }
 
 /** Serves the output of the last `buildPreview`. */

@@ -32,3 +32,15 @@ export async function queryDatabase<Row extends pg.QueryResultRow>(
 export async function executeMaintenanceSql(sql: string): Promise<void> {
   await queryDatabase(getDatabaseUrl('postgres'), sql);
 }
+
+/** Throws a one-line error when the PostgreSQL server of DATABASE_URL refuses a connection. */
+export async function checkDatabaseConnection(): Promise<void> {
+  try {
+    await executeMaintenanceSql('SELECT 1');
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(
+      `Cannot connect to PostgreSQL (${message || code}): start it or set DATABASE_URL.`,
+    );
+  }
+}

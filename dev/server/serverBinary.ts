@@ -1,4 +1,5 @@
 import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -16,12 +17,27 @@ export interface ServerProcess {
   stop: () => Promise<void>;
 }
 
+type BuildProfile = 'debug' | 'release';
+
+function getBuildPath(profile: BuildProfile): string {
+  const targetDirectory = path.resolve(SERVER_DIRECTORY, process.env.CARGO_TARGET_DIR ?? 'target');
+  return path.join(targetDirectory, profile, 'military-mortgage-server');
+}
+
 /** The debug build, unless SERVER_BINARY names another. */
 function getBinaryPath(): string {
-  const targetDirectory = path.resolve(SERVER_DIRECTORY, process.env.CARGO_TARGET_DIR ?? 'target');
-  return (
-    process.env.SERVER_BINARY ?? path.join(targetDirectory, 'debug', 'military-mortgage-server')
+  return process.env.SERVER_BINARY ?? getBuildPath('debug');
+}
+
+/** Compiles the server and resolves to the path of its binary. */
+export async function buildServer(profile: BuildProfile = 'debug'): Promise<string> {
+  const args = ['build', '--locked', ...(profile === 'release' ? ['--release'] : [])];
+  const [exitCode] = await once(
+    spawn('cargo', args, { cwd: SERVER_DIRECTORY, stdio: 'inherit' }),
+    'exit',
   );
+  if (exitCode !== 0) throw new Error(`cargo build exited with code ${exitCode}`);
+  return getBuildPath(profile);
 }
 
 /** Runs a subcommand with `input` on standard input, and resolves to its standard output. */

@@ -5,6 +5,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '@/services';
 import { createPersistOptions } from './queryPersistence';
+import { useApi } from './useApi';
+import { prefetchPublicContent } from './usePublicQuery';
 
 // By default NetInfo polls a third party's address. Our own requests show what is reachable.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -33,6 +35,7 @@ function createQueryClient(): QueryClient {
 
 export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
   const { cacheStorage } = useServices();
+  const api = useApi();
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(cacheStorage));
 
@@ -43,7 +46,11 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactNode 
   );
 
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={() => prefetchPublicContent(queryClient, api)}
+    >
       {children}
     </PersistQueryClientProvider>
   );

@@ -17,6 +17,8 @@ const SHAPES_BY_PATH = {
 
 export type PublicPath = keyof typeof SHAPES_BY_PATH;
 
+export const PUBLIC_PATHS = Object.keys(SHAPES_BY_PATH) as PublicPath[];
+
 /** Scheme parameters are `null` until the association publishes them. */
 export type PublicBody<Path extends PublicPath> =
   | paths[Path]['get']['responses'][200]['content']['application/json']

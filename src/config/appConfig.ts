@@ -8,8 +8,11 @@ export interface AppConfig {
   hotlinePhone: string;
 }
 
+/** Requests carry the device ID, so plain HTTP is accepted only on the loopback interface. */
+const SECURE_URL_PATTERN = /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/|$))/;
+
 const environmentSchema = z.object({
-  EXPO_PUBLIC_API_URL: z.url({ protocol: /^https?$/ }),
+  EXPO_PUBLIC_API_URL: z.url().check(z.regex(SECURE_URL_PATTERN)),
   EXPO_PUBLIC_HOTLINE_PHONE: phoneSchema,
 });
 
@@ -17,7 +20,7 @@ const environmentSchema = z.object({
 export function parseAppConfig(environment: Record<string, string | undefined>): AppConfig {
   const result = environmentSchema.safeParse(environment);
   if (!result.success) {
-    const variableNames = result.error.issues.map((issue) => issue.path.join('.'));
+    const variableNames = Object.keys(z.flattenError(result.error).fieldErrors);
     throw new Error(`Missing or invalid build settings: ${variableNames.join(', ')}`);
   }
   return {
