@@ -5,6 +5,7 @@ import {
   type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { ApiClient } from './client';
 import {
   fetchPublicContent,
   PUBLIC_PATHS,
