@@ -44,6 +44,7 @@ static ASSETS: &[Asset] = &[
         ]
     ),
     include_text!("forms.js", "text/javascript", ["scripts/forms.js"]),
+    include_text!("editors.js", "text/javascript", ["scripts/editors.js"]),
     include_text!("icons.svg", "image/svg+xml", ["icons.svg"]),
     include_text!("logo.svg", "image/svg+xml", ["logo.svg"]),
 ];

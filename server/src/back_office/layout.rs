@@ -62,6 +62,10 @@ impl PageUrl {
             .map_or("", |(_, value)| value)
     }
 
+    pub fn has_parameters(&self) -> bool {
+        self.parameters.iter().any(|(_, value)| !value.is_empty())
+    }
+
     pub fn has_parameter_value(&self, name: &str, value: &str) -> bool {
         self.get_parameter(name) == value
     }

@@ -2,10 +2,11 @@
 
 pub mod access;
 mod assets;
+mod content;
 mod error_page;
 pub mod filters;
 mod flash;
-mod form;
+pub mod form;
 pub mod format;
 mod layout;
 mod paging;
@@ -44,6 +45,7 @@ pub fn create_protected_routes() -> Routes {
         .route("/back-office/{*path}", any(async || Error::RouteNotFound))
         .merge(access::create_routes())
         .merge(requests::create_routes())
+        .merge(content::create_routes())
 }
 
 pub fn create_router(state: &AppState) -> Router<AppState> {

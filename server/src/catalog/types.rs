@@ -54,6 +54,16 @@ pub enum PriceCategory {
     Business,
 }
 
+impl PriceCategory {
+    pub fn label(self) -> &'static str {
+        match self {
+            Self::Economy => "Эконом",
+            Self::Comfort => "Комфорт",
+            Self::Business => "Бизнес",
+        }
+    }
+}
+
 /// Only published properties are public. A property is withdrawn instead of deleted, because help
 /// requests refer to it.
 #[derive(Clone, Copy, Debug, Default, PartialEq, Eq, Serialize, Deserialize, sqlx::Type)]

@@ -6,7 +6,21 @@ use crate::validation::{FieldErrorCode, is_dash, is_invisible, parse_text};
 /// Normalizes and checks the number that identifies a record of `kind`: a certificate number for an
 /// agreement, a participant number for a certificate. `№ 2611/ 00012345` becomes `2611-00012345`.
 pub fn parse_lookup_number(kind: LookupKind, input: &str) -> Result<String, FieldErrorCode> {
-    let number = input
+    let number = normalize_lookup_number(input);
+
+    let is_allowed = |character: char| match kind {
+        LookupKind::Agreement => matches!(character, '0'..='9' | 'A'..='Z' | 'А'..='Я' | 'Ё' | '-'),
+        LookupKind::Certificate => character.is_ascii_digit(),
+    };
+    if !number.chars().all(is_allowed) {
+        return Err(FieldErrorCode::InvalidFormat);
+    }
+    parse_text(&number, 6..=20)
+}
+
+/// Normalizes a whole number or a part of one without checking it.
+pub fn normalize_lookup_number(input: &str) -> String {
+    input
         .chars()
         .filter(|&character| !is_invisible(character) && character != '№')
         .map(|character| {
@@ -18,16 +32,7 @@ pub fn parse_lookup_number(kind: LookupKind, input: &str) -> Result<String, Fiel
         })
         .flat_map(char::to_uppercase)
         .collect::<String>()
-        .replace("СЕРИЯ", "");
-
-    let is_allowed = |character: char| match kind {
-        LookupKind::Agreement => matches!(character, '0'..='9' | 'A'..='Z' | 'А'..='Я' | 'Ё' | '-'),
-        LookupKind::Certificate => character.is_ascii_digit(),
-    };
-    if !number.chars().all(is_allowed) {
-        return Err(FieldErrorCode::InvalidFormat);
-    }
-    parse_text(&number, 6..=20)
+        .replace("СЕРИЯ", "")
 }
 
 /// Returns the key under which all spellings of a normalized `number` are equal: it has no dashes,

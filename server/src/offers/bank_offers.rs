@@ -40,6 +40,15 @@ pub enum OfferProgram {
     Family,
 }
 
+impl OfferProgram {
+    pub fn label(self) -> &'static str {
+        match self {
+            Self::Standard => "Стандартная",
+            Self::Family => "Семейная",
+        }
+    }
+}
+
 impl Validate for BankOffer {
     fn check_fields(&mut self, errors: &mut FieldErrors) {
         errors.check_id("id", &mut self.id);

@@ -6,7 +6,10 @@ mod scheme_params;
 
 pub use bank_offers::{BankOffer, OfferProgram, fetch_current_bank_offers, save_bank_offer};
 pub use routes::create_routes;
-pub use scheme_params::{SchemeParams, fetch_current_scheme_params, save_scheme_params};
+pub use scheme_params::{
+    DEFAULT_MAX_AGE_YEARS, DEFAULT_MIN_MEMBERSHIP_YEARS, SchemeParams, fetch_current_scheme_params,
+    save_scheme_params,
+};
 
 /// Who owns a row. The daily job never changes a manual row, and a manual change takes the row
 /// over from the job.

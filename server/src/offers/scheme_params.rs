@@ -11,6 +11,9 @@ use crate::error::Result;
 use crate::records::SaveOutcome;
 use crate::validation::{FieldErrors, MAX_AMOUNT_RUB, Valid, Validate, YEAR_RANGE};
 
+pub const DEFAULT_MAX_AGE_YEARS: i32 = 45;
+pub const DEFAULT_MIN_MEMBERSHIP_YEARS: i32 = 3;
+
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(deny_unknown_fields, rename_all = "camelCase")]
 pub struct SchemeParams {
@@ -25,11 +28,11 @@ pub struct SchemeParams {
 }
 
 fn get_default_max_age_years() -> i32 {
-    45
+    DEFAULT_MAX_AGE_YEARS
 }
 
 fn get_default_min_membership_years() -> i32 {
-    3
+    DEFAULT_MIN_MEMBERSHIP_YEARS
 }
 
 impl Validate for SchemeParams {

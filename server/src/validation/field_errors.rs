@@ -24,23 +24,56 @@ pub enum FieldErrorCode {
 
 /// The first error code of each invalid field, by field name.
 #[derive(Clone, Debug, Default, PartialEq, Eq, Serialize, ToSchema, thiserror::Error)]
-pub struct FieldErrors(BTreeMap<String, FieldErrorCode>);
+#[schema(value_type = BTreeMap<String, FieldErrorCode>)]
+pub struct FieldErrors(BTreeMap<String, FieldError>);
+
+#[derive(Clone, Debug, PartialEq, Eq, Serialize)]
+#[serde(transparent)]
+struct FieldError {
+    code: FieldErrorCode,
+    #[serde(skip)]
+    limits: Option<RangeInclusive<String>>,
+}
 
 impl FieldErrors {
     pub fn single(field: impl Into<String>, code: FieldErrorCode) -> Self {
-        Self(BTreeMap::from([(field.into(), code)]))
+        Self(BTreeMap::from([(
+            field.into(),
+            FieldError { code, limits: None },
+        )]))
     }
 
     pub fn add(&mut self, field: &str, code: FieldErrorCode) {
-        self.0.entry(field.to_owned()).or_insert(code);
+        self.0
+            .entry(field.to_owned())
+            .or_insert(FieldError { code, limits: None });
+    }
+
+    fn add_with_limits(
+        &mut self,
+        field: &str,
+        code: FieldErrorCode,
+        limits: RangeInclusive<impl ToString>,
+    ) {
+        let limits = Some(limits.start().to_string()..=limits.end().to_string());
+        self.0
+            .entry(field.to_owned())
+            .or_insert(FieldError { code, limits });
+    }
+
+    /// The range of values or lengths that `field` violates, for messages that name it.
+    pub fn get_limits(&self, field: &str) -> Option<&RangeInclusive<String>> {
+        self.0.get(field)?.limits.as_ref()
     }
 
     pub fn get(&self, field: &str) -> Option<FieldErrorCode> {
-        self.0.get(field).copied()
+        self.0.get(field).map(|error| error.code)
     }
 
     pub fn iter(&self) -> impl Iterator<Item = (&str, FieldErrorCode)> {
-        self.0.iter().map(|(field, code)| (field.as_str(), *code))
+        self.0
+            .iter()
+            .map(|(field, error)| (field.as_str(), error.code))
     }
 
     pub fn is_empty(&self) -> bool {
@@ -58,8 +91,9 @@ impl FieldErrors {
 
     /// Normalizes `value` in place and checks its length; see [`parse_text`].
     pub fn check_text(&mut self, field: &str, value: &mut String, length: RangeInclusive<usize>) {
-        if let Some(text) = self.check_result(field, parse_text(value, length)) {
-            *value = text;
+        match parse_text(value, length.clone()) {
+            Ok(text) => *value = text,
+            Err(code) => self.add_with_limits(field, code, length),
         }
     }
 
@@ -84,9 +118,14 @@ impl FieldErrors {
     }
 
     /// NaN is outside every range.
-    pub fn check_range<T: PartialOrd>(&mut self, field: &str, value: T, range: RangeInclusive<T>) {
+    pub fn check_range<T: PartialOrd + ToString>(
+        &mut self,
+        field: &str,
+        value: T,
+        range: RangeInclusive<T>,
+    ) {
         if !range.contains(&value) {
-            self.add(field, FieldErrorCode::OutOfRange);
+            self.add_with_limits(field, FieldErrorCode::OutOfRange, range);
         }
     }
 

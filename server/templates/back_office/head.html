@@ -5,4 +5,5 @@
 <link rel="icon" href="{{ crate::back_office::assets::get_asset_url("logo.svg") }}">
 <link rel="stylesheet" href="{{ crate::back_office::assets::get_asset_url("styles.css") }}">
 <script type="module" src="{{ crate::back_office::assets::get_asset_url("forms.js") }}"></script>
+<script type="module" src="{{ crate::back_office::assets::get_asset_url("editors.js") }}"></script>
 <title>Кабинет специалиста · Дом в строю</title>

@@ -28,7 +28,9 @@
 }
 
 .photos:not(:has(li)),
-.flats:not(:has(.flat)) {
+.flats:not(:has(.flat)),
+.flats:has(.flat) + .price-without-flats,
+.publication:not(:has([value='dated']:checked)) .publication-time {
   display: none;
 }
 
@@ -87,6 +89,19 @@
 
 .photo:only-child [data-move-item] {
   display: none;
+}
+
+.upload-errors {
+  white-space: pre-line;
+}
+
+.edited-field {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+  font-size: var(--text-dense);
+  line-height: 1.35;
 }
 
 .flats {

@@ -78,6 +78,13 @@ select {
   gap: 16px;
 }
 
+.field-pair {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  align-items: start;
+  gap: 8px;
+}
+
 .input-group {
   position: relative;
 }

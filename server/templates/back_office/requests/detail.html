@@ -41,7 +41,7 @@
             <dt>Новостройка</dt>
             <dd>
               {% if let Some(property_id) = request.property_id %}
-                <a href="/back-office/properties/{{ property_id }}">{{ property_name }}</a>
+                <a href="/back-office/properties/{{ property_id }}/edit">{{ property_name }}</a>
               {% else %}{{ property_name }}{% endif %}
             </dd>
           {% endif %}

@@ -1,0 +1,2 @@
+{% import "back_office/macros/editor.html" as editor -%}
+{{ editor::photo(photo_id) }}
