@@ -58,6 +58,7 @@ impl Server {
 async fn spawn_background_tasks(state: &AppState) -> anyhow::Result<()> {
     state.spawn_until_shutdown(crate::content_cache::run_refresh_loop(state.clone()));
     crate::help_requests::spawn_background_tasks(state);
+    crate::imports::daily_refresh::start_scheduler(state).await?;
     crate::mail::spawn_worker(state)?;
     Ok(())
 }

@@ -40,6 +40,10 @@ pub struct Settings {
     #[arg(long, env, default_value = "180")]
     pub file_retention_days: u16,
 
+    /// Address of the JSON with bank offers and scheme parameters that is imported daily.
+    #[arg(long, env, hide_env_values = true)]
+    pub offers_source_url: Option<Url>,
+
     /// Comma-separated origins that may call the API from a browser, or `*` for any origin.
     #[arg(long, env, value_delimiter = ',')]
     pub cors_allowed_origins: Vec<HeaderValue>,

@@ -3,6 +3,7 @@
 pub mod bank_offers;
 mod command;
 pub mod content;
+pub mod daily_refresh;
 pub mod dates;
 mod error;
 pub mod feed;

@@ -10,6 +10,7 @@ mod faults;
 mod health;
 mod help_requests;
 mod lookups;
+mod imports;
 mod map;
 mod middleware;
 mod news;

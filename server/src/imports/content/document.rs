@@ -23,7 +23,7 @@ const PHOTOS_FIELD: &str = "photos";
 const IMAGE_FIELD: &str = "imageUrl";
 const KEY_FIELDS: [&str; 4] = ["id", "code", "year", "number"];
 
-type RawRecord = Map<String, Value>;
+pub type RawRecord = Map<String, Value>;
 
 #[derive(Default, Deserialize)]
 #[serde(default, deny_unknown_fields, rename_all = "camelCase")]
@@ -60,13 +60,7 @@ impl RawDocument {
         if byte_count > MAX_FILE_BYTES {
             bail!("the file has {byte_count} bytes; the limit is {MAX_FILE_BYTES}");
         }
-        let text = tokio::fs::read_to_string(file).await?;
-        // Windows editors start UTF-8 files with a byte-order mark.
-        let mut deserializer =
-            serde_json::Deserializer::from_str(text.trim_start_matches('\u{FEFF}'));
-        let document = serde_path_to_error::deserialize(&mut deserializer)?;
-        deserializer.end()?;
-        Ok(document)
+        parse_json(&tokio::fs::read_to_string(file).await?)
     }
 
     pub fn list_photo_paths(&self) -> impl Iterator<Item = &str> {
@@ -92,18 +86,8 @@ impl RawDocument {
                 |record| parse_property(record, photo_ids),
                 |property| property.id.clone(),
             )?,
-            bank_offers: parse_section(
-                "bankOffers",
-                self.bank_offers,
-                parse_record,
-                |offer: &BankOffer| offer.id.clone(),
-            )?,
-            scheme_params: parse_section(
-                "schemeParams",
-                self.scheme_params,
-                parse_record,
-                |params: &SchemeParams| params.year,
-            )?,
+            bank_offers: parse_bank_offers(self.bank_offers)?,
+            scheme_params: parse_scheme_params(self.scheme_params)?,
             news: parse_section(
                 "news",
                 self.news,
@@ -116,6 +100,24 @@ impl RawDocument {
             association: parse_section("association", self.association, parse_record, |_| ())?,
         })
     }
+}
+
+pub fn parse_json<T: DeserializeOwned>(text: &str) -> anyhow::Result<T> {
+    // Windows editors start UTF-8 files with a byte-order mark.
+    let mut deserializer = serde_json::Deserializer::from_str(text.trim_start_matches('\u{FEFF}'));
+    let document = serde_path_to_error::deserialize(&mut deserializer)?;
+    deserializer.end()?;
+    Ok(document)
+}
+
+pub fn parse_bank_offers(raw_records: Vec<RawRecord>) -> anyhow::Result<Section<BankOffer>> {
+    let get_id = |offer: &BankOffer| offer.id.clone();
+    parse_section("bankOffers", raw_records, parse_record, get_id)
+}
+
+pub fn parse_scheme_params(raw_records: Vec<RawRecord>) -> anyhow::Result<Section<SchemeParams>> {
+    let get_year = |params: &SchemeParams| params.year;
+    parse_section("schemeParams", raw_records, parse_record, get_year)
 }
 
 fn parse_section<T: Validate, K: Eq + Hash>(

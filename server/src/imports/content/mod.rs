@@ -17,6 +17,7 @@ use crate::settings::{DatabaseSettings, FileStoreSettings};
 use crate::validation::Valid;
 use crate::{association, catalog, database, lookups, news, offers, regions};
 use document::{Document, RawDocument, Section};
+pub(super) use document::{RawRecord, parse_bank_offers, parse_json, parse_scheme_params};
 
 /// The save counts of each section that the file has records in.
 pub type ContentReport = Vec<(&'static str, SaveCounts)>;

@@ -1,10 +1,10 @@
 //! Compares spreadsheet rows with the stored lookups, one batch at a time.
 
-use chrono::{DateTime, NaiveDate, Utc};
+use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 
 use super::rows::LookupRow;
-use crate::calendar::MOSCOW_OFFSET;
+use crate::calendar::to_moscow_date;
 use crate::error::Result;
 use crate::imports::table::Table;
 use crate::imports::{Mode, Outcome, Report, SkipReason, Subject};
@@ -123,8 +123,4 @@ fn merge_lookup(row: &LookupRow, stored: Option<&StoredLookup>) -> Result<Valid<
         }
         _ => Ok(lookup),
     }
-}
-
-fn to_moscow_date(time: DateTime<Utc>) -> NaiveDate {
-    time.with_timezone(&MOSCOW_OFFSET).date_naive()
 }
