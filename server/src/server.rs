@@ -56,6 +56,9 @@ impl Server {
 }
 
 async fn spawn_background_tasks(state: &AppState) -> anyhow::Result<()> {
+    state.spawn_until_shutdown(crate::back_office::imports::run_cleanup_worker(
+        state.clone(),
+    ));
     state.spawn_until_shutdown(crate::content_cache::run_refresh_loop(state.clone()));
     crate::help_requests::spawn_background_tasks(state);
     crate::imports::daily_refresh::start_scheduler(state).await?;

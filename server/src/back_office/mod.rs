@@ -8,6 +8,7 @@ pub mod filters;
 mod flash;
 pub mod form;
 pub mod format;
+pub mod imports;
 mod layout;
 mod paging;
 mod requests;
@@ -46,6 +47,7 @@ pub fn create_protected_routes() -> Routes {
         .merge(access::create_routes())
         .merge(requests::create_routes())
         .merge(content::create_routes())
+        .merge(imports::create_routes())
 }
 
 pub fn create_router(state: &AppState) -> Router<AppState> {

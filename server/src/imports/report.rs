@@ -135,6 +135,11 @@ impl Report {
             .map_or(0, |section| section.count)
     }
 
+    pub fn has_changes(&self) -> bool {
+        let mut outcomes = self.sections.keys();
+        outcomes.any(|outcome| !matches!(outcome, Outcome::Skipped | Outcome::Unchanged))
+    }
+
     pub fn add(&mut self, outcome: Outcome, subject: Subject) {
         self.add_entry(
             outcome,

@@ -4,6 +4,7 @@ use bytes::Bytes;
 use serde::Deserialize;
 use sqlx::{PgPool, PgTransaction};
 
+use super::table::Column;
 use super::{ImportError, Rejection, Report, bank_offers, feed, lookups};
 use crate::error::Error;
 
@@ -11,15 +12,25 @@ pub const MAX_FILE_MEGABYTES: usize = 100;
 pub const MAX_FILE_BYTES: usize = MAX_FILE_MEGABYTES * 1024 * 1024;
 pub const MAX_ROW_COUNT: usize = 1_000_000;
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize)]
+#[derive(Clone, Copy, Debug, Default, PartialEq, Eq, Deserialize)]
 #[serde(rename_all = "lowercase")]
 pub enum ImportKind {
+    #[default]
     Feed,
     Lookups,
     Offers,
 }
 
 impl ImportKind {
+    /// The columns of the spreadsheet, or `None` for a kind that is not a spreadsheet.
+    pub fn columns(self) -> Option<&'static [Column]> {
+        match self {
+            Self::Feed => None,
+            Self::Lookups => Some(&lookups::COLUMNS),
+            Self::Offers => Some(&bank_offers::COLUMNS),
+        }
+    }
+
     pub fn as_str(self) -> &'static str {
         match self {
             Self::Feed => "feed",

@@ -39,6 +39,13 @@ pub enum LookupState {
 }
 
 impl LookupKind {
+    pub fn label(self) -> &'static str {
+        match self {
+            Self::Agreement => "Договор",
+            Self::Certificate => "Свидетельство",
+        }
+    }
+
     /// The states that a record of this kind can have, in the order of the process.
     pub fn states(self) -> [LookupState; 5] {
         use LookupState::*;

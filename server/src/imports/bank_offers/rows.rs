@@ -90,12 +90,12 @@ pub fn parse_offers(bytes: &[u8]) -> Result<Table<OfferRow>, Rejection> {
     let mut programs = OptionParser::new([
         (
             OfferProgram::Standard,
-            "Стандартная",
+            OfferProgram::Standard.label(),
             &["standard", "Стандарт", "Базовая", "Военная ипотека"][..],
         ),
         (
             OfferProgram::Family,
-            "Семейная",
+            OfferProgram::Family.label(),
             &["family", "Семейная ипотека", "Семейная военная ипотека"],
         ),
     ]);

@@ -149,12 +149,12 @@ impl RowParser {
             kinds: OptionParser::new([
                 (
                     LookupKind::Certificate,
-                    "Свидетельство",
+                    LookupKind::Certificate.label(),
                     &["certificate", "Свидетельство участника НИС"][..],
                 ),
                 (
                     LookupKind::Agreement,
-                    "Договор",
+                    LookupKind::Agreement.label(),
                     &["agreement", "Договор ЦЖЗ", "ЦЖЗ"],
                 ),
             ]),

@@ -6,10 +6,20 @@ use crate::support::{TestResponse, TestServer};
 /// Every registered path, with `1` for each parameter.
 fn list_protected_paths() -> Vec<String> {
     let fill_parameters = |template: &str| {
-        let segments = template.split('/').map(|segment| if segment.starts_with('{') { "1" } else { segment });
+        let segments = template.split('/').map(|segment| {
+            if segment.starts_with('{') {
+                "1"
+            } else {
+                segment
+            }
+        });
         segments.collect::<Vec<_>>().join("/")
     };
-    let paths: Vec<_> = create_protected_routes().list_paths().into_iter().map(fill_parameters).collect();
+    let paths: Vec<_> = create_protected_routes()
+        .list_paths()
+        .into_iter()
+        .map(fill_parameters)
+        .collect();
     assert!(paths.contains(&"/back-office/sign-out".to_owned()));
     paths
 }
@@ -23,7 +33,12 @@ async fn every_page_redirects_to_sign_in_without_a_session() {
         let response = client.get(&path).await;
 
         assert_eq!(response.status, 303, "GET {path}");
-        assert!(response.header("location").starts_with("/back-office/sign-in?next="), "GET {path}");
+        assert!(
+            response
+                .header("location")
+                .starts_with("/back-office/sign-in?next="),
+            "GET {path}"
+        );
     }
 }
 
@@ -37,7 +52,10 @@ async fn every_submission_is_refused_without_a_session() {
             let response = TestResponse::fetch(client.build_request(method.clone(), &path)).await;
 
             assert_eq!(response.status, 401, "{method} {path}");
-            assert!(response.text().contains("Войти в новой вкладке"), "{method} {path}");
+            assert!(
+                response.text().contains("Войти в новой вкладке"),
+                "{method} {path}"
+            );
         }
     }
 }
@@ -46,11 +64,21 @@ async fn every_submission_is_refused_without_a_session() {
 async fn every_route_refuses_a_cross_origin_multipart_post() {
     let server = TestServer::start().await;
     let specialist = server.sign_in_specialist().await;
-    let headers = [("sec-fetch-site", "cross-site"), ("sec-fetch-site", "same-site"), ("origin", "https://other.example"), ("origin", "null")];
+    let headers = [
+        ("sec-fetch-site", "cross-site"),
+        ("sec-fetch-site", "same-site"),
+        ("origin", "https://other.example"),
+        ("origin", "null"),
+    ];
 
-    for path in list_protected_paths().into_iter().chain(["/back-office/sign-in".to_owned()]) {
+    for path in list_protected_paths()
+        .into_iter()
+        .chain(["/back-office/sign-in".to_owned()])
+    {
         for (name, value) in headers {
-            let request = specialist.build_request(Method::POST, &path).header(name, value);
+            let request = specialist
+                .build_request(Method::POST, &path)
+                .header(name, value);
             let response = TestResponse::fetch(request.multipart(multipart::Form::new())).await;
 
             assert_eq!(response.status, 403, "POST {path} with {name}: {value}");
@@ -87,7 +115,10 @@ async fn routing_errors_are_russian_pages() {
     let server = TestServer::start().await;
     let specialist = server.sign_in_specialist().await;
 
-    for (path, expected_status) in [("/back-office/unknown", 404), ("/back-office/sign-out", 405)] {
+    for (path, expected_status) in [
+        ("/back-office/unknown", 404),
+        ("/back-office/sign-out", 405),
+    ] {
         let response = specialist.get(path).await;
 
         assert_eq!(response.status, expected_status);
@@ -101,10 +132,16 @@ async fn the_stylesheet_is_public_and_cacheable() {
     let server = TestServer::start().await;
     let client = server.create_client();
     let page = client.get_page("/back-office/sign-in").await;
-    let path = page.split('"').find(|value| value.ends_with("/styles.css")).unwrap();
+    let path = page
+        .split('"')
+        .find(|value| value.ends_with("/styles.css"))
+        .unwrap();
 
     let response = client.get(path).await;
 
     assert_eq!(response.header("content-type"), "text/css; charset=utf-8");
-    assert_eq!(response.header("cache-control"), "public, max-age=31536000, immutable");
+    assert_eq!(
+        response.header("cache-control"),
+        "public, max-age=31536000, immutable"
+    );
 }

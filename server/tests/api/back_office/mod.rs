@@ -1,3 +1,4 @@
 mod guard;
 mod requests;
+mod imports;
 mod sign_in;

@@ -4,8 +4,12 @@ use reqwest::Method;
 use crate::support::{SPECIALIST_PASSWORD, TestResponse, TestServer};
 
 async fn sign_in_from(server: &TestServer, address: &str, login: &str, password: &str) -> u16 {
-    let request = server.create_client().build_request(Method::POST, "/back-office/sign-in");
-    let request = request.header("x-forwarded-for", address).form(&[("login", login), ("password", password)]);
+    let request = server
+        .create_client()
+        .build_request(Method::POST, "/back-office/sign-in");
+    let request = request
+        .header("x-forwarded-for", address)
+        .form(&[("login", login), ("password", password)]);
     TestResponse::fetch(request).await.status
 }
 
@@ -28,18 +32,30 @@ async fn sets_a_secure_session_cookie() {
     let server = TestServer::start().await;
     let login = server.sign_in_specialist().await.login;
 
-    let response = server.create_client().sign_in(&login, SPECIALIST_PASSWORD).await;
+    let response = server
+        .create_client()
+        .sign_in(&login, SPECIALIST_PASSWORD)
+        .await;
 
     let (_, attributes) = response.header("set-cookie").split_once("; ").unwrap();
-    assert_eq!(attributes, "HttpOnly; SameSite=Lax; Secure; Path=/back-office");
+    assert_eq!(
+        attributes,
+        "HttpOnly; SameSite=Lax; Secure; Path=/back-office"
+    );
 }
 
 #[tokio::test]
 async fn ignores_letter_case_and_surrounding_spaces_of_the_login() {
     let server = TestServer::start().await;
-    let login = format!(" {} ", server.sign_in_specialist().await.login.to_uppercase());
+    let login = format!(
+        " {} ",
+        server.sign_in_specialist().await.login.to_uppercase()
+    );
 
-    let response = server.create_client().sign_in(&login, SPECIALIST_PASSWORD).await;
+    let response = server
+        .create_client()
+        .sign_in(&login, SPECIALIST_PASSWORD)
+        .await;
 
     assert_eq!(response.status, 303);
 }
@@ -50,7 +66,10 @@ async fn a_wrong_password_and_an_unknown_login_get_the_same_answer() {
     let known_login = server.sign_in_specialist().await.login;
 
     for login in [known_login.as_str(), "unknown"] {
-        let response = server.create_client().sign_in(login, "wrong password").await;
+        let response = server
+            .create_client()
+            .sign_in(login, "wrong password")
+            .await;
 
         assert_eq!(response.status, 422);
         assert!(response.text().contains("Неверный логин или пароль"));
@@ -61,7 +80,10 @@ async fn a_wrong_password_and_an_unknown_login_get_the_same_answer() {
 async fn a_refused_form_keeps_the_escaped_login_and_not_the_password() {
     let server = TestServer::start().await;
 
-    let response = server.create_client().sign_in("\"><b>", "wrong password").await;
+    let response = server
+        .create_client()
+        .sign_in("\"><b>", "wrong password")
+        .await;
 
     assert!(response.text().contains(r#"value="&#34;&#62;&#60;b&#62;""#));
     assert!(!response.text().contains("wrong password"));
@@ -71,14 +93,22 @@ async fn a_refused_form_keeps_the_escaped_login_and_not_the_password() {
 async fn returns_only_to_a_back_office_page() {
     let server = TestServer::start().await;
     let specialist = server.sign_in_specialist().await;
-    let credentials = [("login", specialist.login.as_str()), ("password", SPECIALIST_PASSWORD)];
+    let credentials = [
+        ("login", specialist.login.as_str()),
+        ("password", SPECIALIST_PASSWORD),
+    ];
 
     for (next, expected_location) in [
-        ("%2Fback-office%2Fnews%3Fpage%3D2", "/back-office/news?page=2"),
+        (
+            "%2Fback-office%2Fnews%3Fpage%3D2",
+            "/back-office/news?page=2",
+        ),
         ("//other.example/back-office/", "/back-office/requests"),
         ("/back-office/%0D%0AX:1", "/back-office/requests"),
     ] {
-        let response = specialist.post_form(&format!("/back-office/sign-in?next={next}"), &credentials).await;
+        let response = specialist
+            .post_form(&format!("/back-office/sign-in?next={next}"), &credentials)
+            .await;
 
         assert_eq!(response.header("location"), expected_location);
     }
@@ -89,7 +119,8 @@ async fn an_expired_session_is_refused() {
     let server = TestServer::start().await;
     let specialist = server.sign_in_specialist().await;
 
-    let query = sqlx::query("UPDATE specialist_sessions SET expires_at = expires_at - interval '12 hours'");
+    let query =
+        sqlx::query("UPDATE specialist_sessions SET expires_at = expires_at - interval '12 hours'");
     query.execute(&server.state.pool).await.unwrap();
 
     assert!(!specialist.is_signed_in().await);
@@ -99,13 +130,24 @@ async fn an_expired_session_is_refused() {
 async fn sign_out_invalidates_the_session_token() {
     let server = TestServer::start().await;
     let specialist = server.sign_in_specialist().await;
-    let sign_in_response = specialist.sign_in(&specialist.login, SPECIALIST_PASSWORD).await;
-    let (cookie, _) = sign_in_response.header("set-cookie").split_once(';').unwrap();
+    let sign_in_response = specialist
+        .sign_in(&specialist.login, SPECIALIST_PASSWORD)
+        .await;
+    let (cookie, _) = sign_in_response
+        .header("set-cookie")
+        .split_once(';')
+        .unwrap();
 
     specialist.post_form("/back-office/sign-out", &[]).await;
 
-    let response = server.create_client().get_with_header("/back-office", "cookie", cookie).await;
-    assert_eq!(response.header("location"), "/back-office/sign-in?next=%2Fback-office");
+    let response = server
+        .create_client()
+        .get_with_header("/back-office", "cookie", cookie)
+        .await;
+    assert_eq!(
+        response.header("location"),
+        "/back-office/sign-in?next=%2Fback-office"
+    );
 }
 
 #[tokio::test]
@@ -114,10 +156,16 @@ async fn five_failures_block_the_right_password_on_every_instance() {
     let second_instance = server.start_second_instance(&[]).await;
     let login = server.sign_in_specialist().await.login;
     for _ in 0..5 {
-        assert_eq!(server.create_client().sign_in(&login, "wrong").await.status, 422);
+        assert_eq!(
+            server.create_client().sign_in(&login, "wrong").await.status,
+            422
+        );
     }
 
-    let response = second_instance.create_client().sign_in(&login, SPECIALIST_PASSWORD).await;
+    let response = second_instance
+        .create_client()
+        .sign_in(&login, SPECIALIST_PASSWORD)
+        .await;
 
     assert_eq!(response.status, 429);
     assert_eq!(response.header("retry-after"), "900");
@@ -130,7 +178,13 @@ async fn concurrent_attempts_share_the_limit() {
 
     let responses = join_all((0..12).map(|_| client.sign_in("unknown", "wrong"))).await;
 
-    assert!(responses.iter().filter(|response| response.status == 429).count() >= 7);
+    assert!(
+        responses
+            .iter()
+            .filter(|response| response.status == 429)
+            .count()
+            >= 7
+    );
 }
 
 #[tokio::test]
@@ -141,10 +195,18 @@ async fn the_block_ends_after_fifteen_minutes() {
         specialist.sign_in(&specialist.login, "wrong").await;
     }
 
-    let query = sqlx::query("UPDATE sign_in_attempts SET attempted_at = attempted_at - interval '15 minutes'");
+    let query = sqlx::query(
+        "UPDATE sign_in_attempts SET attempted_at = attempted_at - interval '15 minutes'",
+    );
     query.execute(&server.state.pool).await.unwrap();
 
-    assert_eq!(specialist.sign_in(&specialist.login, SPECIALIST_PASSWORD).await.status, 303);
+    assert_eq!(
+        specialist
+            .sign_in(&specialist.login, SPECIALIST_PASSWORD)
+            .await
+            .status,
+        303
+    );
 }
 
 #[tokio::test]
@@ -155,7 +217,10 @@ async fn failures_from_one_address_do_not_block_another() {
         sign_in_from(&server, "192.0.2.1", &login, "wrong").await;
     }
 
-    assert_eq!(sign_in_from(&server, "192.0.2.2", &login, SPECIALIST_PASSWORD).await, 303);
+    assert_eq!(
+        sign_in_from(&server, "192.0.2.2", &login, SPECIALIST_PASSWORD).await,
+        303
+    );
 }
 
 #[tokio::test]
@@ -165,7 +230,10 @@ async fn limits_one_address_across_logins() {
         sign_in_from(&server, "192.0.2.1", &format!("login-{index}"), "wrong").await;
     }
 
-    assert_eq!(sign_in_from(&server, "192.0.2.1", "another", "wrong").await, 429);
+    assert_eq!(
+        sign_in_from(&server, "192.0.2.1", "another", "wrong").await,
+        429
+    );
 }
 
 #[tokio::test]
@@ -175,5 +243,8 @@ async fn limits_one_login_across_addresses() {
         sign_in_from(&server, &format!("192.0.2.{index}"), "login", "wrong").await;
     }
 
-    assert_eq!(sign_in_from(&server, "192.0.2.200", "login", "wrong").await, 429);
+    assert_eq!(
+        sign_in_from(&server, "192.0.2.200", "login", "wrong").await,
+        429
+    );
 }

@@ -1,6 +1,6 @@
 mod bank_offers;
 mod command;
-mod daily_refresh;
+pub mod daily_refresh;
 mod feeds;
 mod lookups;
 

@@ -1,0 +1,63 @@
+{# The entries of one `section` of a report. #}
+{% macro name_cell(entry, name, description="") -%}
+<td>
+  <strong>{{ name }}</strong>
+  {% if let Some(reason) = entry.skip_reason %}{{ ui::badge(self::describe_skip_reason(reason), "warning") }}{% endif %}
+  <span class="secondary">{{ description }}</span>
+</td>
+{%- endmacro %}
+
+<table>
+  <thead>
+    <tr>
+      {% match kind %}
+      {% when ImportKind::Feed %}
+        <th>Новостройка</th><th class="numeric">Квартиры</th>
+      {% when ImportKind::Lookups %}
+        <th>Номер</th><th>Статус</th><th class="numeric">Строка</th>
+      {% when ImportKind::Offers %}
+        <th>Банк</th><th class="numeric">Ставка</th><th class="numeric">Сумма до</th><th class="numeric">Взнос от</th><th class="numeric">Срок до</th><th>Действует</th>
+      {% endmatch %}
+    </tr>
+  </thead>
+  <tbody>
+    {% for entry in section.entries.iter().take(self::MAX_SHOWN_ENTRIES) %}
+    <tr>
+      {% match entry.subject %}
+      {% when Subject::Property { name, flat_count, price_from, previous_price_from } %}
+        {{ name_cell(entry, name) }}
+        <td class="numeric" data-label="Квартиры">
+          {% if let Some(price) = price_from %}
+            от {{ price|rubles }}
+            <span class="secondary">{{ flat_count|number }} в продаже{% if let Some(price) = previous_price_from %}, было от {{ price|rubles }}{% endif %}</span>
+          {% else %}
+            <span class="muted">Нет в продаже</span>
+          {% endif %}
+        </td>
+      {% when Subject::Lookup { row_number, kind, number, state, previous_state } %}
+        {{ name_cell(entry, number, kind.label()) }}
+        <td data-label="Статус">
+          {{ state.label(**kind) }}
+          {% if let Some(state) = previous_state %}<span class="secondary">было: {{ state.label(**kind)|lower }}</span>{% endif %}
+        </td>
+        <td class="numeric" data-label="Строка">{{ row_number }}</td>
+      {% when Subject::BankOffer { offer, previous_rate_pct } %}
+        {{ name_cell(entry, offer.bank_name, offer.program.label()) }}
+        <td class="numeric" data-label="Ставка">
+          {{ offer.rate_pct|number }}%
+          {% if let Some(rate_pct) = previous_rate_pct %}<span class="secondary">было {{ rate_pct|number }}%</span>{% endif %}
+        </td>
+        <td class="numeric" data-label="Сумма до">{{ offer.max_loan_rub|rubles }}</td>
+        <td class="numeric" data-label="Взнос от">{{ offer.min_down_pct|number }}%</td>
+        <td class="numeric" data-label="Срок до">{{ offer.max_term_months }} мес.</td>
+        <td class="nowrap" data-label="Действует">
+          с {{ offer.valid_from|date }}
+          <span class="secondary">{% if let Some(valid_to) = offer.valid_to %}по {{ valid_to|date }}{% else %}бессрочно{% endif %}</span>
+        </td>
+      {% when Subject::SchemeParams { year } %}
+        {{ name_cell(entry, year, "Параметры НИС") }}
+      {% endmatch %}
+    </tr>
+    {% endfor %}
+  </tbody>
+</table>
