@@ -25,6 +25,14 @@ addDelegatedListener('change', '.file-picker input', (input) => {
   input.parentElement.querySelector('.file-names').textContent = fileNames.join(', ');
 });
 
+// The server closes the connection on a larger upload, and a browser may then show no page at all.
+addDelegatedListener('change', '[data-max-file-megabytes] input[type=file]', (input) => {
+  const { maxFileMegabytes } = input.form.dataset;
+  const isTooLarge = Array.from(input.files).some((file) => file.size > maxFileMegabytes * 2 ** 20);
+  input.setCustomValidity(isTooLarge ? `Файл больше ${maxFileMegabytes} МБ.` : '');
+  input.reportValidity();
+});
+
 addDelegatedListener('input', 'form', markUnsaved);
 
 // A second click must not submit again while the first request is running.
