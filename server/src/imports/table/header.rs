@@ -41,6 +41,11 @@ fn to_title_key(title: &str) -> String {
         .collect()
 }
 
+/// Whether `cells` hold nothing but units, as the second row of a header may.
+pub fn has_only_units(cells: &StringRecord) -> bool {
+    cells.iter().all(|cell| to_title_key(cell).is_empty())
+}
+
 /// The known columns that a row names, with their cell indexes.
 #[derive(Default)]
 pub struct Header {

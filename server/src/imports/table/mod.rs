@@ -12,7 +12,7 @@ use csv::StringRecord;
 
 use self::csv_rows::is_filled;
 pub use self::header::Column;
-use self::header::Header;
+use self::header::{Header, has_only_units};
 pub use self::row::Row;
 pub use self::template::{TemplateFormat, create_template};
 use self::xlsx_rows::Workbook;
@@ -118,7 +118,7 @@ fn parse_rows<T>(
     let mut row_count = 0;
     for row in rows {
         let row = row?;
-        if !is_data_row(&row.cells) {
+        if !is_data_row(&row.cells) || (row_count == 0 && has_only_units(&row.cells)) {
             continue;
         }
         row_count += 1;
