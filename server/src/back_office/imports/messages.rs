@@ -1,12 +1,9 @@
 //! Import errors and results in the specialists' words.
 
-use crate::back_office::form::describe_error_code;
 use crate::back_office::format::format_number;
 use crate::imports::feed::{MAX_COMPLEX_COUNT, MAX_FEED_NAME_LENGTH};
 use crate::imports::table::MAX_COLUMN_COUNT;
-use crate::imports::{
-    CellError, MAX_FILE_MEGABYTES, MAX_ROW_COUNT, Outcome, Rejection, Report, SkipReason,
-};
+use crate::imports::{MAX_FILE_MEGABYTES, MAX_ROW_COUNT, Outcome, Rejection, Report, SkipReason};
 
 pub fn describe_rejection(rejection: &Rejection) -> String {
     use Rejection::*;
@@ -52,29 +49,6 @@ pub fn describe_rejection(rejection: &Rejection) -> String {
             "В строке {row_number} значений больше, чем столбцов. Возьмите в кавычки значение, в котором есть разделитель."
         ),
         InvalidRows(_) => "Исправьте ошибки из списка ниже и загрузите файл ещё раз.".into(),
-    }
-}
-
-pub fn describe_cell_error(error: &CellError) -> String {
-    use CellError::*;
-    match error {
-        Field(code) => describe_error_code(*code).into(),
-        InvalidNumber => "Укажите число".into(),
-        FractionalNumber => "Укажите целое число".into(),
-        AmbiguousNumber => "Неясно, дробь это или тысячи. Отделяйте тысячи пробелом".into(),
-        AmbiguousPercent => {
-            "Неясно, доля это или проценты. Запишите со знаком, например 20%".into()
-        }
-        InvalidDate => "Укажите дату в виде ДД.ММ.ГГГГ".into(),
-        AmbiguousDate => "Неясно, где день и где месяц. Укажите дату в виде ДД.ММ.ГГГГ".into(),
-        FutureDate => "Эта дата ещё не наступила".into(),
-        RoundedNumber => "Excel округлил номер: цифры после пятнадцатой потеряны. Задайте столбцу \
-                          текстовый формат, введите номер заново и сохраните файл как XLSX"
-            .into(),
-        UnknownOption(labels) => format!("Допустимые значения: {}", quote_list(labels)),
-        ConflictingRow { other_row_number } => {
-            format!("В строке {other_row_number} та же запись с другими данными")
-        }
     }
 }
 

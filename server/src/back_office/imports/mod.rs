@@ -8,7 +8,6 @@ mod uploads;
 
 use axum::extract::DefaultBodyLimit;
 use axum::routing::{get, post};
-pub use messages::describe_cell_error;
 pub use uploads::{delete_uploads_before, run_cleanup_worker};
 
 use super::Routes;

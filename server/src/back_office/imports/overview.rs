@@ -4,7 +4,8 @@ use askama::Template;
 use axum::extract::State;
 use axum::response::Response;
 
-use super::{KindQuery, describe_cell_error, get_overview_url};
+use super::{KindQuery, get_overview_url};
+use crate::back_office::form::describe_cell_error;
 use crate::back_office::{Flash, FormState, Layout, filters, redirect_with_flash, render_page};
 use crate::error::{Error, Result};
 use crate::http::Query;

@@ -28,7 +28,7 @@ pub struct FeedProperty {
     pub completion: String,
     pub flats: Json<Vec<Flat>>,
     pub price_from: i64,
-    #[serde(skip)]
+    /// Never changed by a feed, but a published property is valid only with it.
     pub price_category: Option<PriceCategory>,
     #[serde(skip)]
     pub edited_fields: Vec<String>,

@@ -55,11 +55,12 @@ pub async fn save_feed_properties(
     sqlx::query!(
         "INSERT INTO properties AS stored (
             id, feed_name, external_id, external_name_key, status, status_before_sold_out, name,
-            developer_name, region_code, address, lat, lon, completion, flats, price_from, updated_at
+            developer_name, region_code, address, lat, lon, completion, flats, price_from,
+            price_category, updated_at
         )
         SELECT id, $1, external_id, external_name_key, status, status_before_sold_out, name,
             developer_name, region_code, address, lat, lon, completion, flats, price_from,
-            date_trunc('second', now())
+            price_category, date_trunc('second', now())
         FROM jsonb_populate_recordset(NULL::properties, $2)
         ON CONFLICT (id) DO UPDATE SET
             external_id = excluded.external_id, external_name_key = excluded.external_name_key,

@@ -1,4 +1,4 @@
 mod guard;
-mod requests;
 mod imports;
+mod requests;
 mod sign_in;
