@@ -12,7 +12,8 @@ const TEXT_COLORS = [
 ];
 const COLOR_PAIRS = [
   ...TEXT_COLORS.flatMap((text) => SURFACES.map((surface) => [text, surface])),
-  ['onSurfaceVariant', 'outline'],
+  ['onSurfaceVariant', 'segmentTrack'],
+  ['onSurface', 'segmentThumb'],
   ['onPrimary', 'primary'],
   ['onPrimaryContainer', 'primaryContainer'],
   ['success', 'successContainer'],

@@ -17,6 +17,8 @@ export const lightColors = {
   surface: '#FFFFFF',
   surfaceVariant: '#F4F5F8',
   outline: '#E2E4EA',
+  segmentTrack: '#E2E4EA',
+  segmentThumb: '#FFFFFF',
   onSurface: '#171717',
   onSurfaceVariant: '#525252',
   onSurfaceSubtle: '#666A73',
@@ -45,6 +47,8 @@ export const darkColors: Colors = {
   surface: '#171717',
   surfaceVariant: '#262626',
   outline: '#303030',
+  segmentTrack: '#171717',
+  segmentThumb: '#303030',
   onSurface: '#FAFAFA',
   onSurfaceVariant: '#B8BBC2',
   onSurfaceSubtle: '#9A9EA8',
@@ -84,6 +88,9 @@ export const textVariants = {
 } as const;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** Limits the system's text scaling inside bars of a fixed width; other text scales freely. */
+export const maxBarFontScale = 1.3;
 
 export const radii = { small: 10, control: 14, card: 20, sheet: 28 } as const;
 

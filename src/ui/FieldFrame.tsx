@@ -36,7 +36,7 @@ export function FieldFrame({
             variant="caption"
             tone={error ? 'error' : 'onSurfaceSubtle'}
             accessibilityRole={error ? 'alert' : 'text'}
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             className="flex-1"
           >
             {message}

@@ -13,7 +13,7 @@ type NoticeProps = {
   message: ReactNode;
   /** Overrides the intent's icon; `null` shows none. */
   icon?: IconName | null;
-  /** Shown beside the message when both fit on one line, otherwise below it. */
+  /** A short label shows beside the message, a long one below it. */
   action?: Action;
   className?: string;
 };
@@ -42,7 +42,7 @@ export function Notice({
         </View>
       )}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
-        <View className="max-w-full">
+        <View className="grow basis-3/5">
           {title !== undefined && (
             <Text variant="label" weight="semibold" tone={tone}>
               {title}

@@ -1,9 +1,11 @@
 import { Image, type ImageContentFit } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { motion } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { joinClassNames } from './joinClassNames';
+
+const RETRY_DELAY_MS = 20_000;
 
 type PhotoProps = {
   /** An absolute URL. */
@@ -31,6 +33,14 @@ export function Photo({
   const source = [uri, previewUri].find(
     (candidate) => candidate && !failedUris.includes(candidate),
   );
+
+  // A photo that failed without a connection appears once the connection returns.
+  useEffect(() => {
+    if (source || !uri) return;
+    const timeout = setTimeout(() => setFailedUris([]), RETRY_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [source, uri]);
+
   return (
     <View
       aria-hidden
@@ -44,8 +54,8 @@ export function Photo({
       {source ? (
         <Image
           source={source}
-          placeholder={previewUri}
-          recyclingKey={uri}
+          placeholder={source === uri ? previewUri : undefined}
+          recyclingKey={source}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
           // A cached copy of a local file would outlive the file's deletion.

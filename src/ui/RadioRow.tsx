@@ -9,9 +9,9 @@ type RadioRowProps = {
   description?: string;
   selected: boolean;
   onPress: () => void;
-  trailing?: ReactNode;
-  /** Defaults to the row's visible text. */
-  accessibilityLabel?: string;
+  count?: number;
+  /** Replaces the visible `label`; screen readers still announce `label`. */
+  children?: ReactNode;
 };
 
 export function RadioRow({
@@ -19,13 +19,15 @@ export function RadioRow({
   description,
   selected,
   onPress,
-  trailing,
-  accessibilityLabel,
+  count,
+  children,
 }: RadioRowProps): ReactNode {
   return (
     <Pressable
       accessibilityRole="radio"
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={label}
+      accessibilityHint={description}
+      aria-valuetext={count?.toString()}
       aria-checked={selected}
       onPress={() => {
         playSelectionHaptic();
@@ -38,14 +40,18 @@ export function RadioRow({
         tone={selected ? 'primary' : 'onSurfaceSubtle'}
       />
       <View className="flex-1">
-        <Text weight={selected ? 'medium' : 'regular'}>{label}</Text>
+        {children ?? <Text weight={selected ? 'medium' : 'regular'}>{label}</Text>}
         {description !== undefined && (
           <Text variant="label" tone="onSurfaceSubtle">
             {description}
           </Text>
         )}
       </View>
-      {trailing}
+      {count !== undefined && (
+        <Text variant="label" tone="onSurfaceSubtle" tabular>
+          {count}
+        </Text>
+      )}
     </Pressable>
   );
 }

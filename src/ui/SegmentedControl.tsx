@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { playSelectionHaptic } from '@/native/haptics';
+import { maxBarFontScale } from '@/theme';
 import { joinClassNames } from './joinClassNames';
 import { Text } from './Text';
 
@@ -16,7 +17,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   return (
-    <View accessibilityRole="radiogroup" className="flex-row rounded-full bg-outline px-1">
+    <View accessibilityRole="radiogroup" className="flex-row rounded-full bg-segment-track px-1">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -33,10 +34,11 @@ export function SegmentedControl<Value extends string>({
             <View
               className={joinClassNames(
                 'min-h-9 items-center justify-center rounded-full px-3.5',
-                isSelected ? 'bg-surface' : 'bg-outline',
+                isSelected ? 'bg-segment-thumb' : 'bg-segment-track',
               )}
             >
               <Text
+                maxFontSizeMultiplier={maxBarFontScale}
                 variant="label"
                 weight={isSelected ? 'semibold' : 'regular'}
                 tone={isSelected ? 'onSurface' : 'onSurfaceVariant'}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { playSelectionHaptic } from '@/native/haptics';
-import { motion, shadows, useTheme } from '@/theme';
+import { maxBarFontScale, motion, shadows, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { joinClassNames } from './joinClassNames';
 import { SpringPressable } from './SpringPressable';
@@ -73,7 +73,7 @@ function Tab({
   return (
     <Animated.View
       layout={LinearTransition.duration(motion.fade.duration)}
-      style={selected ? { flexShrink: 1 } : { flexGrow: 1 }}
+      style={{ flexGrow: selected ? 0 : 1 }}
     >
       <SpringPressable
         accessibilityRole="tab"
@@ -82,7 +82,7 @@ function Tab({
         aria-valuetext={tabBarBadge ? t('ui.unreadBadge', { badge: tabBarBadge }) : undefined}
         onPress={onPress}
         className={joinClassNames(
-          'h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full',
+          'h-11 flex-row items-center justify-center gap-1.5 rounded-full',
           selected ? 'bg-primary-container px-3' : 'bg-surface',
         )}
       >
@@ -101,9 +101,7 @@ function Tab({
             variant="label"
             weight="semibold"
             tone="onPrimaryContainer"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className="shrink"
+            maxFontSizeMultiplier={maxBarFontScale}
           >
             {title}
           </Text>

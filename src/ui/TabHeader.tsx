@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { maxBarFontScale } from '@/theme';
 import { Text } from './Text';
 
 type TabHeaderProps = { title: string; trailing?: ReactNode };
@@ -11,7 +12,7 @@ export function TabHeader({ title, trailing }: TabHeaderProps): ReactNode {
         variant="headline"
         accessibilityRole="header"
         numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxBarFontScale}
         className="flex-1"
       >
         {title}

@@ -21,6 +21,8 @@ export { MoneyField } from './MoneyField';
 export { Notice } from './Notice';
 export { OptionSheet, type Option } from './OptionSheet';
 export { Photo } from './Photo';
+export { PhotoLabel } from './PhotoLabel';
+export { PhotoViewer } from './PhotoViewer';
 export { RadioRow } from './RadioRow';
 export { RefreshControl } from './RefreshControl';
 export { Screen } from './Screen';

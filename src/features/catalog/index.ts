@@ -1,4 +1,4 @@
-export { PhotoViewer } from './components/PhotoViewer';
+export { PhotoViewer } from '@/ui';
 export { PropertyRow } from './components/PropertyRow';
 export { PropertySheet } from './components/PropertySheet';
 export { useFavoriteCount } from './favorites';

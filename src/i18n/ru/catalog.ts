@@ -28,7 +28,7 @@ export const catalog = {
     title: 'Каталог пока пуст',
     message: 'Новостройки появятся здесь, как только ассоциация их опубликует.',
   },
-  priceFrom: 'от\u00A0{{price}}',
+  priceFrom: 'от {{price}}',
   completion: '{{quarter}}\u00A0кв.\u00A0{{year}}',
   discount: 'Скидка {{percent}}',
   cashback: 'Кешбэк {{amount}}',
@@ -40,7 +40,7 @@ export const catalog = {
   },
   datesPrompt: {
     title: 'Сколько придётся доплатить?',
-    message: 'Укажите две даты — посчитаем для каждой квартиры',
+    message: 'Укажите даты рождения и включения в\u00A0НИС',
   },
   budget: {
     title: 'Бюджет',
@@ -49,7 +49,7 @@ export const catalog = {
     ownFunds: 'Собственные средства',
     ownFundsHint: 'Сколько вы готовы добавить к накоплениям НИС и кредиту',
     ownFundsError: 'Введите сумму от 0 до {{amount}}',
-    maxPrice: 'Хватит на квартиру до',
+    maxPrice: 'Ваш бюджет',
     apply: 'Показать новостройки',
     clear: 'Не учитывать бюджет',
     needsDates:

@@ -26,7 +26,7 @@ export function BenefitSection({ property, priceRub }: BenefitSectionProps): Rea
         <View className="mb-1.5 flex-row items-center gap-3">
           <IconTile icon="pricetag" intent="success" />
           <View className="flex-1">
-            <Text variant="title" tone="success" tabular>
+            <Text variant="title" tone="success">
               {formatRubles(discountRub + cashbackRub)}
             </Text>
             <Text variant="caption" tone="onSurfaceSubtle">

@@ -51,11 +51,7 @@ function WithdrawnCard({ favorite }: { favorite: Favorite }): ReactNode {
   const today = useToday();
   return (
     <Card padded={false} className="flex-row gap-3 p-2.5">
-      <Photo
-        uri={null}
-        fallbackIcon="business-outline"
-        className="min-h-[104px] w-[104px] rounded-control"
-      />
+      <Photo uri={null} fallbackIcon="business-outline" className="min-h-24 w-24 rounded-control" />
       <View className="flex-1 justify-center gap-0.5">
         <Text
           variant="label"

@@ -9,6 +9,7 @@ import type { Flat } from '../queries';
 
 const INITIAL_ROW_COUNT = 6;
 const PAGE_SIZE = 20;
+const LINE_CLASS_NAME = 'flex-row flex-wrap items-center justify-between gap-x-2';
 
 interface FlatSelectorProps {
   /** Sorted by price. */
@@ -93,27 +94,23 @@ function FlatRow({ flat, ownFundsRub, ...rowProps }: FlatRowProps): ReactNode {
   const price = formatRubles(flat.priceRub);
   const ownFunds = ownFundsRub === undefined ? null : formatOwnFunds(t, ownFundsRub, 'exact');
   return (
-    <RadioRow
-      {...rowProps}
-      label={flat.type}
-      description={area}
-      accessibilityLabel={[flat.type, area, price, ownFunds].filter(Boolean).join(', ')}
-      trailing={
-        <View className="max-w-[48%] items-end gap-0.5">
-          <Text weight="semibold" tabular numberOfLines={1} adjustsFontSizeToFit>
-            {price}
+    <RadioRow {...rowProps} label={[flat.type, area, price, ownFunds].filter(Boolean).join(', ')}>
+      <View className={LINE_CLASS_NAME}>
+        <Text className="max-w-full">{flat.type}</Text>
+        <Text weight="semibold" tabular>
+          {price}
+        </Text>
+      </View>
+      <View className={LINE_CLASS_NAME}>
+        <Text variant="label" tone="onSurfaceSubtle">
+          {area}
+        </Text>
+        {ownFunds !== null && (
+          <Text variant="caption" tone={ownFundsRub === 0 ? 'success' : 'onSurfaceSubtle'}>
+            {ownFunds}
           </Text>
-          {ownFunds !== null && (
-            <Text
-              variant="caption"
-              tone={ownFundsRub === 0 ? 'success' : 'onSurfaceSubtle'}
-              className="text-right"
-            >
-              {ownFunds}
-            </Text>
-          )}
-        </View>
-      }
-    />
+        )}
+      </View>
+    </RadioRow>
   );
 }

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Affordability } from '@/features/calculator';
-import { Badge, Card, Text } from '@/ui';
+import { Badge, Card, PhotoLabel, Text } from '@/ui';
 import { openProperty } from '../openProperty';
 import {
   formatCashback,
@@ -14,7 +14,6 @@ import {
 import type { Property } from '../queries';
 import { CoverPhoto } from './CoverPhoto';
 import { FavoriteButton } from './FavoriteButton';
-import { PhotoLabel } from './PhotoLabel';
 
 interface PropertyCardProps {
   property: Property;

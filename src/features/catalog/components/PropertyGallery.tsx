@@ -2,9 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, View } from 'react-native';
 import { usePhotoUrl } from '@/api';
-import { Photo } from '@/ui';
-import { PhotoLabel } from './PhotoLabel';
-import { PhotoViewer } from './PhotoViewer';
+import { Photo, PhotoLabel, PhotoViewer } from '@/ui';
 
 interface PropertyGalleryProps {
   photoPaths: string[];

@@ -25,9 +25,9 @@ export function PropertyMiniCard({ property, badge }: PropertyMiniCardProps): Re
       onPress={() => openProperty(property)}
       className="flex-row gap-3 p-2.5"
     >
-      <CoverPhoto property={property} className="min-h-[104px] w-[104px] rounded-control" />
+      <CoverPhoto property={property} className="min-h-24 w-24 rounded-control" />
       <View className="flex-1 justify-center gap-0.5">
-        <Text variant="subtitle" numberOfLines={1} adjustsFontSizeToFit className="pr-7">
+        <Text variant="subtitle" className="pr-7">
           {price}
         </Text>
         <Text variant="label" weight="semibold" numberOfLines={2}>

@@ -16,7 +16,7 @@ export function ResultsHeader({ propertyCount, sortOrder, onSort }: ResultsHeade
   const sortLabel = t(`catalog.sort.${sortOrder}`);
   return (
     <View className="flex-row items-center justify-between gap-3">
-      <Text variant="label" tone="onSurfaceVariant" aria-live="polite">
+      <Text variant="label" tone="onSurfaceVariant" accessibilityLiveRegion="polite">
         {t('catalog.propertyCount', { count: propertyCount })}
       </Text>
       <TextButton

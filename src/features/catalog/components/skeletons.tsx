@@ -31,7 +31,7 @@ export function PropertyRowsSkeleton(): ReactNode {
     <View className="gap-3 px-4">
       {[0, 1, 2].map((index) => (
         <Card key={index} padded={false} className="flex-row items-center gap-3 p-2.5">
-          <Skeleton className="h-[104px] w-[104px] rounded-control" />
+          <Skeleton className="h-24 w-24 rounded-control" />
           <SummarySkeleton className="flex-1" />
         </Card>
       ))}

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { QueryContent } from '@/api';
-import { EmptyState, RadioRow, SearchField, Sheet, Skeleton, Text } from '@/ui';
+import { EmptyState, RadioRow, SearchField, Sheet, Skeleton } from '@/ui';
 import { useRegions } from '../queries';
 import { searchRegions, type RegionCounts } from '../searchRegions';
 
@@ -81,13 +81,7 @@ function RegionList({ selectedCode, onSelect, noRegionLabel, counts }: RegionLis
                 label={region.name}
                 selected={region.code === selectedCode}
                 onPress={() => onSelect(region.code)}
-                trailing={
-                  counts && (
-                    <Text variant="label" tone="onSurfaceSubtle" tabular>
-                      {counts.get(region.code) ?? 0}
-                    </Text>
-                  )
-                }
+                count={counts && (counts.get(region.code) ?? 0)}
               />
             )}
           />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, type IconName } from '@/ui';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface PhotoLabelProps {
   text: string;

@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 import { useTheme } from '@/theme';
-import { IconButton, Photo } from '@/ui';
+import { IconButton } from './IconButton';
+import { Photo } from './Photo';
 import { PhotoLabel } from './PhotoLabel';
 
 const DISMISS_DISTANCE = 120;
@@ -55,7 +56,9 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           className="absolute inset-x-4 items-end justify-center"
           style={{ top: insets.top + 8 }}
         >
-          <PhotoLabel text={`${index + 1} / ${photos.length}`} className="left-0" />
+          {photos.length > 1 && (
+            <PhotoLabel text={`${index + 1} / ${photos.length}`} className="left-0" />
+          )}
           <IconButton variant="surface" icon="close" label={t('ui.close')} onPress={onClose} />
         </View>
       </GestureHandlerRootView>
