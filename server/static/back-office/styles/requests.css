@@ -1,4 +1,16 @@
-/* The conversation and the timeline of a help request. */
+/* The inbox's filters, and the conversation and the timeline of a help request. */
+
+.inbox-filters {
+  display: grid;
+  flex: 1 1 420px;
+  grid-template-columns: repeat(auto-fit, minmax(190px, 1fr));
+  gap: 12px;
+}
+
+.inbox-states .chip {
+  min-width: var(--control-height);
+  padding-inline: 13px;
+}
 
 .conversation {
   display: flex;
@@ -68,7 +80,7 @@
   color: var(--on-surface-variant);
 }
 
-a.attachment:hover strong {
+a.attachment[href]:hover strong {
   text-decoration: underline;
 }
 

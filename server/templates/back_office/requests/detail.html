@@ -45,10 +45,10 @@
               {% else %}{{ property_name }}{% endif %}
             </dd>
           {% endif %}
-          <dt>Согласие</dt>
+          <dt>Согласие на обработку данных</dt>
           <dd>{% if let Some(consented_at) = request.consented_at %}{{ consented_at|date }}{% else %}Не зафиксировано{% endif %}</dd>
           {% if !related_numbers.is_empty() %}
-            <dt>Ещё обращения</dt>
+            <dt>Другие обращения с этим телефоном</dt>
             <dd>
               {% for number in related_numbers -%}
                 <a href="/back-office/requests/{{ number }}">№&nbsp;{{ number }}</a>{% if !loop.last %}, {% endif %}

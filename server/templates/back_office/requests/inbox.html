@@ -19,7 +19,7 @@
   {% if is_search %}
     <a class="button" href="{{ layout.url.replace_parameter("q", "") }}">{{ ui::icon("close") }}Сбросить поиск</a>
   {% else %}
-    <form class="row inbox-filters">
+    <form class="inbox-filters">
       <input type="hidden" name="state" value="{{ layout.url.get_parameter("state") }}">
       <select name="type" aria-label="Тема" data-submit-on-change>
         {{ filter_option("type", "", "Все темы") }}
@@ -37,7 +37,7 @@
 </div>
 
 {% if !is_search %}
-  <nav class="chips" aria-label="Статус">
+  <nav class="chips inbox-states" aria-label="Статус">
     {{ ui::filter_chip("state", "", "Ждут ответа") }}
     {{ ui::filter_chip("state", "all", "Все") }}
     {% for state in HelpRequestState::ALL %}

@@ -19,7 +19,7 @@
       {{ fields::textarea(form, "text", "Неотправленный ответ", rows=5) }}
     {% else %}
       {{ fields::textarea(form, "text", "Ответ", rows=5) }}
-      {{ fields::file(form, "files", "Файлы", "application/pdf,image/jpeg,image/png,image/webp", multiple=true, hint="PDF, JPEG, PNG или WebP, до 10 файлов по 10 МБ") }}
+      {{ fields::file(form, "files", "Файлы", "application/pdf,image/jpeg,image/png,image/webp", multiple=true, hint="PDF, JPEG, PNG или WebP, до 10 файлов по 10 МБ") }}
       <div class="row">
         <button class="button button-primary">{{ ui::icon("send") }}Отправить</button>
         <span class="muted">Заявитель увидит ответ в приложении</span>
