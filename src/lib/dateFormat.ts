@@ -66,3 +66,8 @@ export function formatDayHeading(value: DateValue, today: CalendarDate): string 
 export function formatMonthName(value: DateValue): string {
   return capitalizeText(formatPattern(value, 'LLLL'));
 }
+
+/** «Фев.» */
+export function formatShortMonthName(value: DateValue): string {
+  return capitalizeText(formatPattern(value, 'LLL'));
+}

@@ -81,6 +81,15 @@ export const scenes: Scene[] = [
     interact: (page) => fillDates(page, '31.02.1996', '08.01.2999'),
   },
   { ...result, name: 'calculator-result' },
+  {
+    ...result,
+    name: 'calculator-offline-cached',
+    interact: async (page) => {
+      await page.getByText(result.expectedText).waitFor();
+      await page.context().setOffline(true);
+    },
+    expectedText: /Данные от/,
+  },
   { ...result, name: 'calculator-loan-terms', scrollToText: 'Условия кредита' },
   { ...result, name: 'calculator-notes', scrollToText: 'Важно знать' },
   { ...result, name: 'calculator-banks', interact: createButtonPress('Банк') },

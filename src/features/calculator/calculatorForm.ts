@@ -1,3 +1,5 @@
+import type * as z from 'zod/mini';
+import { knownSavingsSchema } from '@/features/profile';
 import { parseAmountInput } from '@/lib/amountInput';
 import type { CalendarDate } from '@/lib/calendarDate';
 import {
@@ -6,7 +8,6 @@ import {
   type DateErrorCode,
 } from '@/lib/dateSchemas';
 import { allowBlank, createCheck, createParsedSchema } from '@/lib/fieldSchemas';
-import type * as z from 'zod/mini';
 
 export const MIN_PRICE_RUB = 500_000;
 export const MAX_PRICE_RUB = 100_000_000;
@@ -24,14 +25,9 @@ export type ParsedFields = {
   entryDate: ParsedField<CalendarDate, DateErrorCode>;
 };
 
-function createAmountSchema(minRub: number): z.ZodMiniType<number, string> {
-  return createParsedSchema(parseAmountInput).check(
-    createCheck('out_of_range', (amountRub) => amountRub >= minRub && amountRub <= MAX_PRICE_RUB),
-  );
-}
-
-const priceSchema = createAmountSchema(MIN_PRICE_RUB);
-const knownSavingsSchema = createAmountSchema(0);
+const priceSchema = createParsedSchema(parseAmountInput).check(
+  createCheck('out_of_range', (priceRub) => priceRub >= MIN_PRICE_RUB && priceRub <= MAX_PRICE_RUB),
+);
 
 function parseField<Value, Code extends string>(
   schema: z.ZodMiniType<Value, string>,

@@ -1,5 +1,4 @@
 export type { Affordability } from './affordability';
-export { formatSavings } from './calculationText';
 export { savedCalculationsRecord, useSavedCalculationCount } from './savedCalculations';
 export { BankComparisonScreen } from './screens/BankComparisonScreen';
 export { CalculatorScreen } from './screens/CalculatorScreen';

@@ -63,6 +63,7 @@ test('the calculator works offline on cached offers', async () => {
   await phone.launchApp('/calculator?priceRub=7000000');
 
   expect(await findOwnFunds('1 755 423 ₽')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Нет связи\. Данные от/)).toBeOnTheScreen();
 });
 
 test('a selected offer that has ended gives way to the best one, with a hint', async () => {

@@ -39,7 +39,9 @@ test.each([
 test('names the year of the scheme parameters', async () => {
   await openResult({ schemeParams: buildSchemeParams({ year: 2025 }) });
 
-  expect(screen.getByText(/не предложение банка\. Взнос НИС — за 2025 год/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/не предложение банка\. Учтён накопительный взнос за 2025 год/),
+  ).toBeOnTheScreen();
 });
 
 test('gives the eligibility date under three years of membership', async () => {

@@ -67,7 +67,7 @@ test("a calculation shows how today's terms differ", async () => {
   await launchWithSavedCalculation('/calculations/saved');
 
   expect(
-    await screen.findByText('На сегодняшних условиях доплата — 755 423 ₽ (−1 188 652 ₽).'),
+    await screen.findByText('На сегодняшних условиях доплата меньше на 1 188 652 ₽.'),
   ).toBeOnTheScreen();
 });
 

@@ -16,6 +16,9 @@ const PICKER_INITIAL_AGE_YEARS = 30;
 const MIN_WIDTH_FOR_ROW = 350;
 const MIN_WIDTH_FOR_FULL_LABEL = 390;
 
+/** Lets the text use the calendar button's padding, without which it is clipped in a row. */
+const INPUT_STYLE = { marginRight: -10 };
+
 export function DateFields({ form }: { form: CalculatorForm }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -35,6 +38,7 @@ export function DateFields({ form }: { form: CalculatorForm }): ReactNode {
       value: form.texts[name],
       error: errorCode && !isIncomplete ? t(`dateErrors.${name}.${errorCode}`) : undefined,
       className: isRow ? 'flex-1' : undefined,
+      style: INPUT_STYLE,
       onChangeText: (text) => form.updateForm({ [name]: text }),
       onFocus: () => setFocusedName(name),
       onBlur: () => setFocusedName(null),

@@ -16,6 +16,7 @@ import { SaveButton } from './SaveButton';
 import { SavingsNote } from './SavingsNote';
 import { SchemeNote } from './SchemeNote';
 import { ShareButton } from './ShareButton';
+import { StatusCard } from './StatusCard';
 
 type EstimateDetailsProps = { estimate: Estimate; onEditSavings: () => void };
 
@@ -50,8 +51,8 @@ export const EstimateDetails = memo(function EstimateDetails({
         savingsNote={<SavingsNote onEditSavings={onEditSavings} />}
       />
       {!profileDates.areSaved && (
-        <Notice
-          icon="person-circle"
+        <StatusCard
+          icon="person-outline"
           title={profileDates.question}
           message={t('calculator.budget.saveDatesMessage')}
           action={{ label: t('calculator.budget.saveDates'), onPress: profileDates.saveDates }}

@@ -2,12 +2,12 @@ import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { useProfile } from '@/features/profile';
+import { MAX_KNOWN_SAVINGS_RUB, useProfile } from '@/features/profile';
 import { formatDate } from '@/lib/dateFormat';
 import { formatInteger, formatRubles } from '@/lib/numberFormat';
 import { useToday } from '@/lib/useToday';
 import { MoneyField } from '@/ui';
-import { MAX_PRICE_RUB, parseKnownSavings } from '../calculatorForm';
+import { parseKnownSavings } from '../calculatorForm';
 
 /** Each save recalculates the catalog's cards, so it waits for a pause in typing. */
 const SAVE_DELAY_MS = 400;
@@ -55,7 +55,9 @@ export function KnownSavingsField({ ref }: { ref: Ref<TextInput> }): ReactNode {
       hint={getHint()}
       error={
         errorCode &&
-        t(`calculator.form.knownSavingsErrors.${errorCode}`, { max: formatRubles(MAX_PRICE_RUB) })
+        t(`calculator.form.knownSavingsErrors.${errorCode}`, {
+          max: formatRubles(MAX_KNOWN_SAVINGS_RUB),
+        })
       }
       returnKeyType="done"
       onChangeText={(newText) => {

@@ -35,10 +35,9 @@ export function ResultCard({ calculation, explanation, savingsNote }: ResultCard
         <Text
           variant="display"
           tone={ownFundsRub > 0 ? 'onSurface' : 'success'}
-          tabular
           numberOfLines={1}
           adjustsFontSizeToFit
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
         >
           {formatRubles(ownFundsRub)}
         </Text>
@@ -56,7 +55,8 @@ export function ResultCard({ calculation, explanation, savingsNote }: ResultCard
         />
       )}
       <Text variant="caption" tone="onSurfaceSubtle">
-        {t('calculator.result.disclaimer')}{' '}
+        {t('calculator.result.disclaimer')}
+        {'\n'}
         {t('calculator.result.schemeYear', { year: calculation.schemeYear })}
       </Text>
     </Card>

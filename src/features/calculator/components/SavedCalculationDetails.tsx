@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDateInput } from '@/lib/dateInput';
-import { formatRubles, formatSignedRubles } from '@/lib/numberFormat';
+import { formatRubles } from '@/lib/numberFormat';
 import {
   ActionBar,
   Button,
@@ -31,8 +31,8 @@ export function SavedCalculationDetails({
   const { updateForm } = useCalculatorForm();
   const { state } = useEstimate(calculation);
   const { id, priceRub, ownFundsRub, bankOfferId } = calculation;
-  const currentOwnFundsRub =
-    state.status === 'ready' ? state.estimate.calculation.ownFundsRub : ownFundsRub;
+  const changeRub =
+    state.status === 'ready' ? state.estimate.calculation.ownFundsRub - ownFundsRub : 0;
   const birthDate = formatDateInput(calculation.birthDate);
   const entryDate = formatDateInput(calculation.entryDate);
 
@@ -44,11 +44,11 @@ export function SavedCalculationDetails({
   return (
     <>
       <ScrollBody>
-        {currentOwnFundsRub !== ownFundsRub && (
+        {changeRub !== 0 && (
           <Notice
-            message={t('calculator.saved.currentOwnFunds', {
-              amount: formatRubles(currentOwnFundsRub),
-              difference: formatSignedRubles(currentOwnFundsRub - ownFundsRub),
+            icon={changeRub < 0 ? 'trending-down' : 'trending-up'}
+            message={t(`calculator.saved.${changeRub < 0 ? 'lowerToday' : 'higherToday'}`, {
+              amount: formatRubles(Math.abs(changeRub)),
             })}
           />
         )}

@@ -1,21 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { formatMonthName } from '@/lib/dateFormat';
+import { formatMonthName, formatShortMonthName } from '@/lib/dateFormat';
 import { formatInteger, formatRubles } from '@/lib/numberFormat';
 import { Divider, Icon, Text, type TextProps } from '@/ui';
 import type { Payment, PaymentYear } from '../paymentSchedule';
 
+const COLUMN_CLASS_NAMES = [
+  'w-[19%]',
+  'w-[26%] text-right',
+  'w-[27%] text-right',
+  'w-[28%] text-right',
+];
+
 function TableCells({ cells, ...textProps }: TextProps & { cells: string[] }): ReactNode {
   return cells.map((cell, index) => (
-    <Text
-      key={index}
-      variant="caption"
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      className={index === 0 ? 'flex-1' : 'flex-1 text-right'}
-      {...textProps}
-    >
+    <Text key={index} variant="caption" className={COLUMN_CLASS_NAMES[index]} {...textProps}>
       {cell}
     </Text>
   ));
@@ -23,10 +23,12 @@ function TableCells({ cells, ...textProps }: TextProps & { cells: string[] }): R
 
 type AmountsRowProps = Pick<TextProps, 'weight'> & {
   period: string;
+  /** Replaces `period` on screen, but not for screen readers. */
+  shortPeriod?: string;
   amounts: Omit<Payment, 'date'>;
 };
 
-function AmountsRow({ period, amounts, weight }: AmountsRowProps): ReactNode {
+function AmountsRow({ period, shortPeriod = period, amounts, weight }: AmountsRowProps): ReactNode {
   const { t } = useTranslation();
   const { principalRub, interestRub, balanceRub } = amounts;
   return (
@@ -43,7 +45,9 @@ function AmountsRow({ period, amounts, weight }: AmountsRowProps): ReactNode {
       <TableCells
         tabular
         weight={weight}
-        cells={[period, ...[principalRub, interestRub, balanceRub].map(formatInteger)]}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        cells={[shortPeriod, ...[principalRub, interestRub, balanceRub].map(formatInteger)]}
       />
     </View>
   );
@@ -86,6 +90,7 @@ export function ScheduleYear({ paymentYear, isInitiallyExpanded }: ScheduleYearP
             <AmountsRow
               key={payment.date}
               period={formatMonthName(payment.date)}
+              shortPeriod={formatShortMonthName(payment.date)}
               amounts={payment}
             />
           ))}

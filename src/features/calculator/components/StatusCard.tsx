@@ -10,20 +10,20 @@ type StatusCardProps = {
   action?: Action;
 };
 
-/** Takes the result's position and says why there is no result. */
+/** Says what the calculation or the catalog still needs, with the action that supplies it. */
 export function StatusCard({ icon, intent, title, message, action }: StatusCardProps): ReactNode {
   return (
-    <Card className="gap-4">
-      <View aria-live="polite" className="flex-row items-start gap-3">
-        <IconTile icon={icon} intent={intent} />
-        <View className="flex-1 gap-0.5">
-          <Text weight="semibold" accessibilityRole="header">
+    <Card className="gap-3">
+      <View aria-live="polite" className="gap-2">
+        <View className="flex-row items-center gap-3">
+          <IconTile icon={icon} intent={intent} />
+          <Text variant="subtitle" accessibilityRole="header" className="flex-1">
             {title}
           </Text>
-          <Text variant="label" tone="onSurfaceVariant">
-            {message}
-          </Text>
         </View>
+        <Text variant="label" tone="onSurfaceVariant">
+          {message}
+        </Text>
       </View>
       {action && <Button {...action} variant="secondary" />}
     </Card>

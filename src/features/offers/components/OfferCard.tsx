@@ -15,7 +15,6 @@ export function OfferCard({ offer }: { offer: BankOffer }): ReactNode {
   const today = useToday();
   const { id, bankName, program, validFrom, validTo } = offer;
   const rate = formatPercent(offer.ratePct);
-  const startDate = formatDate(validFrom, today);
 
   return (
     <Card className="gap-3">
@@ -52,8 +51,8 @@ export function OfferCard({ offer }: { offer: BankOffer }): ReactNode {
       <View className="-mb-2.5 -mt-1.5 flex-row items-center gap-4">
         <Text variant="caption" tone="onSurfaceSubtle" className="flex-1">
           {validTo === null
-            ? t('offers.validFrom', { startDate })
-            : t('offers.validBetween', { startDate, endDate: formatDate(validTo, today) })}
+            ? t('offers.validFrom', { date: formatDate(validFrom, today) })
+            : t('offers.validTo', { date: formatDate(validTo, today) })}
         </Text>
         <TextButton
           label={t('offers.calculate')}
