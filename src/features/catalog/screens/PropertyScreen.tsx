@@ -14,11 +14,11 @@ export function PropertyScreen(): ReactNode {
   const property = data?.find((candidate) => candidate.id === id);
 
   // A link can be newer than the cached catalog, so only a fresh one proves a property absent.
-  const isAbsentFromCache = data !== undefined && property === undefined;
+  const needsRefetch = data !== undefined && property === undefined && !isFetchedAfterMount;
   const isCatalogFresh = isFetchedAfterMount && !isFetching && error === null;
   useEffect(() => {
-    if (isAbsentFromCache) void refetch({ cancelRefetch: false });
-  }, [isAbsentFromCache, id, refetch]);
+    if (needsRefetch) void refetch({ cancelRefetch: false });
+  }, [needsRefetch, refetch]);
 
   if (property) return <PropertyDetail key={property.id} property={property} />;
   return (
