@@ -41,10 +41,13 @@ CREATE INDEX help_requests_phone_index ON help_requests (phone);
 CREATE INDEX help_requests_state_index ON help_requests (state, number);
 CREATE INDEX help_requests_awaiting_since_index ON help_requests (awaiting_since, number)
     WHERE awaiting_since IS NOT NULL;
-CREATE INDEX help_requests_assignee_id_index ON help_requests (assignee_id, number)
-    WHERE assignee_id IS NOT NULL;
+CREATE INDEX help_requests_assignee_id_index ON help_requests (assignee_id, state, number);
 CREATE INDEX help_requests_property_id_index ON help_requests (property_id)
     WHERE property_id IS NOT NULL;
+
+-- These columns are correlated. Assuming independence, the planner would scan the whole table
+-- for an inbox filter that matches no row.
+CREATE STATISTICS help_requests_filter_statistics (mcv) ON state, assignee_id FROM help_requests;
 
 -- Every state after the initial `sent`, whose time is help_requests.created_at.
 CREATE TABLE help_request_transitions (
