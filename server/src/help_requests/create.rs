@@ -63,7 +63,7 @@ pub async fn create_request(
 ) -> Result<(InsertOutcome, HelpRequest)> {
     let input = input.into_inner();
     let id = input.id.unwrap_or_else(Uuid::new_v4);
-    // One statement is atomic like a transaction with `mail::enqueue`, in one round trip of four.
+    // One statement takes one round trip; a transaction around `mail::enqueue` would take four.
     let inserted = sqlx::query!(
         "WITH request AS (
              INSERT INTO help_requests

@@ -83,7 +83,8 @@ async fn read_submission(mut multipart: Multipart) -> Result<Submission> {
             Some("formId") => submission.form_id = read_text(field).await?,
             Some("text") => submission.text = read_text(field).await?.replace("\r\n", "\n"),
             Some("files") if submission.files.len() <= MAX_FILES_PER_REPLY => {
-                let name = field.file_name().unwrap_or_default().to_owned();
+                // Browsers escape a quotation mark in a file name, but not a percent sign.
+                let name = field.file_name().unwrap_or_default().replace("%22", "\"");
                 // A file input with no selection submits one part without a file name.
                 if !name.is_empty() {
                     submission.files.push(SubmittedFile {

@@ -13,6 +13,9 @@ use crate::error::{Error, Result};
 use crate::help_requests::Actor;
 use crate::state::AppState;
 
+/// Replaces the back office's policy, which blocks the styles of the browser's image viewer.
+const CONTENT_SECURITY_POLICY: &str = "script-src 'none'; frame-ancestors 'none'";
+
 /// Responds with the file. Another device's file and an expired one are [`Error::NotFound`].
 pub async fn serve_attachment(
     state: &AppState,
@@ -43,6 +46,10 @@ pub async fn serve_attachment(
     let file_name = ensure_extension(&file_name, &attachment.content_type);
     let encoded_name = utf8_percent_encode(&file_name, NON_ALPHANUMERIC);
     let headers = [
+        (
+            header::CONTENT_SECURITY_POLICY,
+            CONTENT_SECURITY_POLICY.to_owned(),
+        ),
         (header::CONTENT_TYPE, attachment.content_type),
         (header::CONTENT_LENGTH, object.meta.size.to_string()),
         (

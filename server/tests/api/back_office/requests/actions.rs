@@ -153,6 +153,41 @@ async fn page_links_to_the_file_of_the_user() {
 }
 
 #[tokio::test]
+async fn page_names_an_expired_file_without_a_link() {
+    let server = TestServer::start_with(&[("FILE_RETENTION_DAYS", "0")]).await;
+    let request = server.submit_request().await;
+    request.send_file().await;
+    request.close().await;
+
+    let page = server
+        .sign_in_specialist()
+        .await
+        .get_page(&request.page_path)
+        .await;
+
+    assert!(page.contains("Срок хранения истёк"));
+    assert!(!page.contains("/attachments/"));
+}
+
+#[tokio::test]
+async fn page_links_to_other_requests_with_the_same_phone() {
+    let server = TestServer::start().await;
+    let (request, related) = (server.submit_request().await, server.submit_request().await);
+    let unrelated = server
+        .submit_request_with(json!({"phone": "79161112233"}))
+        .await;
+
+    let page = server
+        .sign_in_specialist()
+        .await
+        .get_page(&request.page_path)
+        .await;
+
+    assert!(page.contains(&related.page_path));
+    assert!(!page.contains(&unrelated.page_path));
+}
+
+#[tokio::test]
 async fn erasure_removes_the_personal_data_the_replies_and_the_files() {
     let server = TestServer::start().await;
     let pool = &server.state.pool;

@@ -98,6 +98,17 @@ async fn empty_file_input_adds_no_attachment() {
 }
 
 #[tokio::test]
+async fn quotation_marks_in_a_file_name_are_unescaped() {
+    let form = ReplyForm::open().await;
+
+    form.submit(TEXT, &[("ЖК %22Сосны%22 5%.pdf", PDF_CONTENT)])
+        .await;
+
+    let attachment = &form.request.fetch().await["replies"][0]["attachments"][0];
+    assert_eq!(attachment["fileName"], "ЖК \"Сосны\" 5%.pdf");
+}
+
+#[tokio::test]
 async fn line_breaks_are_stored_as_line_feeds() {
     let form = ReplyForm::open().await;
 
