@@ -7,6 +7,7 @@ module.exports = class NetworkEnvironment extends ReactNativeEnvironment {
     await super.setup();
     this.global.nodeNetwork = {
       fetch,
+      FormData,
       Headers,
       Request,
       Response,
