@@ -7,6 +7,8 @@ import { IframeMapHost } from '../standIns/IframeMapHost';
 
 /** Stand-ins for the parts of a phone that a browser lacks. */
 export function createBrowserServices(config: AppConfig): Services {
+  // A multiline input grows with its text on a phone, whereas a textarea has two fixed rows.
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea{field-sizing:content}</style>');
   return {
     config,
     cacheStorage: openCacheStorage(),

@@ -1,4 +1,3 @@
-export { PhotoViewer } from '@/ui';
 export { PropertyRow } from './components/PropertyRow';
 export { PropertySheet } from './components/PropertySheet';
 export { useFavoriteCount } from './favorites';

@@ -5,7 +5,6 @@ import { isUnread } from './store/readMarks';
 import {
   queuedDeletionsRecord,
   readMarksRecord,
-  refreshedAtRecord,
   sentRequestsRecord,
   unsentRepliesRecord,
   type SentRequest,
@@ -14,6 +13,8 @@ import {
 import { filterByRequest } from './store/unsentReplies';
 import { refreshSentRequests } from './sync/requestCalls';
 import { useSyncDependencies } from './sync/syncDependencies';
+
+const RETRY_INTERVAL_MS = 30_000;
 
 /**
  * Refreshes the offline copy. The query holds only the status of that: the requests are personal
@@ -25,8 +26,10 @@ export function useRefreshQuery({ enabled } = { enabled: true }): UseQueryResult
   return useQuery({
     queryKey: ['helpRequests', store.deviceId],
     queryFn: () => refreshSentRequests(dependencies).then(() => null),
+    // A query without data joins a running fetch, whose response can predate the latest change.
     initialData: null,
-    initialDataUpdatedAt: store.readRecord(refreshedAtRecord),
+    // The socket announces a change only once.
+    refetchInterval: ({ state }) => (state.status === 'error' ? RETRY_INTERVAL_MS : false),
     enabled,
   });
 }

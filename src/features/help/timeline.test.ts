@@ -37,3 +37,7 @@ test('a state that is entered twice is listed twice', () => {
 test('a closed request has no upcoming states', () => {
   expect(describeSteps(['sent', 'closed'])).toEqual(['sent:done', 'closed:done']);
 });
+
+test('no states are predicted after an unknown one', () => {
+  expect(describeSteps(['sent', 'escalated'])).toEqual(['sent:done', 'unknown:current']);
+});

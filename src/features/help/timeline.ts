@@ -25,7 +25,7 @@ export function listStateSteps({
     status: index === stateHistory.length - 1 ? getCurrentStatus(state) : 'done',
     at: change.at,
   }));
-  if (isEnded(state)) return pastSteps;
+  if (isEnded(state) || parseRequestState(state) === 'unknown') return pastSteps;
 
   const pastStates = pastSteps.map((step) => step.state);
   return [...pastSteps, ...UPCOMING_STEPS.filter((step) => !pastStates.includes(step.state))];

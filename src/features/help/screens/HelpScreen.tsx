@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineBanner, usePullToRefresh } from '@/api';
+import { usePullToRefresh } from '@/api';
 import { HotlineCard } from '@/features/hotline';
 import { useStoredRecord } from '@/storage';
 import {
@@ -15,6 +15,7 @@ import {
 } from '@/ui';
 import { NoRequestsCard } from '../components/hub/NoRequestsCard';
 import { RequestCard } from '../components/hub/RequestCard';
+import { OfflineCopyBanner } from '../components/OfflineCopyBanner';
 import { useRefreshQuery, useSentRequests } from '../queries';
 import type { RequestType } from '../requestRules';
 import { listRequestSummaries } from '../requestSummaries';
@@ -56,7 +57,7 @@ export function HelpScreen(): ReactNode {
           ))}
         </ListGroup>
         <SectionTitle prominent title={t('help.list.title')} />
-        {sentRequests.length > 0 && <OfflineBanner queries={[refreshQuery]} />}
+        {sentRequests.length > 0 && <OfflineCopyBanner refreshQuery={refreshQuery} />}
         {summaries.length === 0 && <NoRequestsCard />}
         {summaries.map((summary) => (
           <RequestCard key={summary.id} summary={summary} />

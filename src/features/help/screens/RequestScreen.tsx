@@ -1,9 +1,9 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineBanner } from '@/api';
 import { useRecordSelector } from '@/storage';
 import { Screen, StackHeader } from '@/ui';
+import { OfflineCopyBanner } from '../components/OfflineCopyBanner';
 import { MissingRequestView } from '../components/request/MissingRequestView';
 import { QueuedRequestView } from '../components/request/QueuedRequestView';
 import { SentRequestView } from '../components/request/SentRequestView';
@@ -33,7 +33,7 @@ export function RequestScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title={title} fallbackHref={HELP_HREF} />
-      {request && <OfflineBanner queries={[refreshQuery]} className="px-4 pb-3" />}
+      {request && <OfflineCopyBanner refreshQuery={refreshQuery} className="px-4 pb-3" />}
       {renderBody()}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { createMMKV } from 'react-native-mmkv';
 import { UserStore } from '@/storage/UserStore';
 import { buildHelpRequest } from '../../../../dev/fakeServer/helpBuilders';
-import { requestDraftsRecord, sentRequestsRecord } from './records';
+import { refreshedAtRecord, requestDraftsRecord, sentRequestsRecord } from './records';
 import { submitDraft } from './requestDrafts';
 import { replaceSentRequests, saveSentRequest } from './sentRequests';
 import { enqueueReply, updateReplyDraft } from './unsentReplies';
@@ -30,6 +30,14 @@ test('a late response does not replace a newer version of the request', () => {
   saveSentRequest(store, request);
 
   expect(store.readRecord(sentRequestsRecord)).toMatchObject([{ state: 'in_review' }]);
+});
+
+test('the first sent request gives the offline copy its date', () => {
+  const startMs = Date.now();
+
+  saveSentRequest(store, buildHelpRequest());
+
+  expect(store.readRecord(refreshedAtRecord)).toBeGreaterThanOrEqual(startMs);
 });
 
 test('JSON that is not a list of requests leaves the offline copy intact', () => {

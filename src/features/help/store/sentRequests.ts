@@ -21,6 +21,8 @@ export function saveSentRequest(store: UserStore, response: SentRequest): void {
   if (stored === undefined || Date.parse(stored.updatedAt) <= Date.parse(request.updatedAt)) {
     upsertItem(store, sentRequestsRecord, request);
   }
+  // The first request can be sent before any refresh has succeeded.
+  store.updateRecord(refreshedAtRecord, (refreshedAt) => refreshedAt || Date.now());
   removeDeliveredItems(store, request);
 }
 

@@ -4,7 +4,7 @@ export const form = {
   name: 'Как к вам обращаться',
   namePlaceholder: 'Имя',
   phone: 'Телефон',
-  phonePlaceholder: '+7 900 000-00-00',
+  phonePlaceholder: '+7',
   question: 'Ваш вопрос',
   comment: 'Комментарий (необязательно)',
   textPlaceholders: {
@@ -16,7 +16,7 @@ export const form = {
   addPropertyHint: 'Необязательно',
   removeProperty: 'Убрать новостройку',
   unlistedProperty: 'Выбранная новостройка',
-  secrecyHint: 'Не указывайте номер части и место службы.',
+  secrecyHint: 'Не указывайте номер части и место службы',
   consent: 'Даю согласие на обработку персональных данных',
   privacyLink: 'Как мы обрабатываем данные',
   submit: 'Отправить',

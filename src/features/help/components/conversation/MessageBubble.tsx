@@ -37,7 +37,7 @@ export function MessageBubble({ message, children }: MessageBubbleProps): ReactN
         </Text>
       )}
       <View className="flex-row items-center gap-1 self-end">
-        <Text variant="caption" tone={isOwn ? 'onPrimary' : 'onSurfaceSubtle'} tabular>
+        <Text variant="caption" tone={isOwn ? 'onPrimary' : 'onSurfaceSubtle'}>
           {formatTime(at)}
         </Text>
         {unsentReply && (

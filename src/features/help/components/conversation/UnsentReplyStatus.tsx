@@ -56,7 +56,6 @@ export function UnsentReplyStatus({ reply, hasComposer }: UnsentReplyStatusProps
         <Text
           variant="caption"
           tone={refusal ? 'error' : 'onSurfaceSubtle'}
-          tabular
           className="shrink text-right"
         >
           {getStatusText()}

@@ -92,6 +92,7 @@ export function RequestTextFields({ refusal }: { refusal: Refusal | null }): Rea
             error={getErrorMessage('text', fieldState)}
             onChangeText={field.onChange}
             onBlur={field.onBlur}
+            hint={t('help.form.secrecyHint')}
             counterLimit={MAX_TEXT_LENGTH}
             multiline
           />

@@ -15,6 +15,9 @@ import { consentedAtRecord, requestDraftsRecord, type RequestDraft } from '../..
 import { isSubmitted, saveDraft, submitDraft } from '../../store/requestDrafts';
 import { useSendQueue } from '../../sync/HelpSyncProvider';
 
+/** Only typing starts a draft, so selecting a type and leaving adds nothing to the list. */
+const TEXT_FIELD_NAMES = ['name', 'phone', 'text'];
+
 interface RequestFormState {
   form: UseFormReturn<RequestFormValues>;
   needsConsent: boolean;
@@ -47,7 +50,10 @@ export function useRequestForm(initialDraft: RequestDraft): RequestFormState {
   useEffect(() => {
     return form.subscribe({
       formState: { values: true },
-      callback: ({ values }) => saveDraft(store, id, values),
+      callback: ({ name: fieldName = '', values }) => {
+        const isStored = findItem(store, requestDraftsRecord, id) !== undefined;
+        if (isStored || TEXT_FIELD_NAMES.includes(fieldName)) saveDraft(store, id, values);
+      },
     });
   }, [form, store, id]);
 

@@ -25,7 +25,7 @@ export function DocumentChecklist({ type }: { type: GuideType }): ReactNode {
   return (
     <>
       <Card className="gap-2">
-        <Text variant="subtitle" tabular aria-live="polite">
+        <Text variant="subtitle" accessibilityLiveRegion="polite">
           {t('help.guides.checklistProgress', { checkedCount, totalCount: documentIds.length })}
         </Text>
         <ProgressBar fraction={checkedCount / documentIds.length} />

@@ -10,7 +10,7 @@ export function NoRequestsCard(): ReactNode {
       <Text weight="semibold" className="mt-1 text-center">
         {t('help.list.emptyTitle')}
       </Text>
-      <Text variant="label" tone="onSurfaceVariant" className="max-w-72 text-center">
+      <Text variant="label" tone="onSurfaceVariant" className="text-center">
         {t('help.list.emptyMessage')}
       </Text>
     </Card>

@@ -14,7 +14,7 @@ export function FileExpiryNote({ request, areFilesExpired }: FileExpiryNoteProps
   const { filesExpireAt, fileRetentionDays } = request;
   const status = areFilesExpired ? 'expired' : 'scheduled';
   return (
-    <Text variant="caption" tone="onSurfaceSubtle" className="px-8 text-center">
+    <Text variant="caption" tone="onSurfaceSubtle" className="px-1 text-center">
       {filesExpireAt === null
         ? t('help.request.fileExpiry.open', { count: fileRetentionDays })
         : t(`help.request.fileExpiry.${status}`, { date: formatFullDate(filesExpireAt) })}

@@ -69,7 +69,7 @@ export function SentRequestView({ request }: { request: SentRequest }): ReactNod
           <FileExpiryNote request={request} areFilesExpired={areFilesExpired} />
         )}
         {isAwaitingDocuments && (
-          <Notice intent="warning" icon="attach" message={t('help.request.documentsNeeded')} />
+          <Notice icon="attach" message={t('help.request.documentsNeeded')} />
         )}
       </ConversationScrollView>
       {isEnded(state) ? (

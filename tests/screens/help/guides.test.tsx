@@ -1,0 +1,49 @@
+import { screen, userEvent } from '../../support';
+import { launchWithFakeServer, pressButton } from '../../support/help';
+
+async function openSection(name) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+async function tickPassport() {
+  const { phone } = await launchWithFakeServer('/guides/mortgage');
+  await openSection('Документы');
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Паспорт' }));
+  return phone;
+}
+
+test('a tick survives a restart', async () => {
+  const phone = await tickPassport();
+
+  await phone.launchApp('/guides/mortgage');
+  await openSection('Документы');
+
+  expect(screen.getByRole('checkbox', { name: 'Паспорт' })).toBeChecked();
+  expect(screen.getByText('Собрано 1 из 13')).toBeVisible();
+});
+
+test('each guide has its own ticks', async () => {
+  const phone = await tickPassport();
+
+  await phone.launchApp('/guides/repeat');
+  await openSection('Документы');
+
+  expect(screen.getByText('Собрано 0 из 15')).toBeVisible();
+});
+
+test('a guide lists the costs that the scheme does not pay', async () => {
+  await launchWithFakeServer('/guides/mortgage');
+
+  await openSection('Расходы');
+
+  expect(screen.getByText('3 000–12 000 ₽')).toBeVisible();
+});
+
+test("the request button opens the form with the guide's type", async () => {
+  await launchWithFakeServer('/help');
+
+  await pressButton('Повторная ипотека');
+  await pressButton('Получить помощь');
+
+  expect(await screen.findByRole('button', { name: 'Повторная' })).toBeSelected();
+});

@@ -1,0 +1,56 @@
+import { createFakeServer, createPhone, fireEvent, PDF_CONTENT, screen, userEvent, act } from '.';
+
+export const QUESTION = 'Можно ли сдавать квартиру в аренду?';
+export const QUESTION_FORM_URL = '/help-requests/new?type=lawyer';
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Replaces a field's text and waits for the asynchronous validation that follows. */
+export async function enterText(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Fills in the open lawyer form, as on a first request. */
+export async function fillQuestionForm(question = QUESTION) {
+  await enterText('Как к вам обращаться', 'Алексей');
+  await enterText('Телефон', '8 (900) 000-00-00');
+  await enterText('Ваш вопрос', question);
+  const consentCheckbox = screen.queryByRole('checkbox', { name: /Даю согласие/ });
+  if (consentCheckbox) await userEvent.press(consentCheckbox);
+}
+
+export async function submitQuestion(question = QUESTION) {
+  await fillQuestionForm(question);
+  await pressButton('Отправить');
+}
+
+export async function sendMessage(text: string) {
+  await enterText('Сообщение', text);
+  await pressButton('Отправить сообщение');
+}
+
+export async function attachPdf(phone, fileName = 'Скан.pdf', bytes = Buffer.from(PDF_CONTENT)) {
+  const file = { fileName, contentType: 'application/pdf', bytes };
+  phone.services.attachmentFiles.host.selectFiles.mockResolvedValueOnce([file]);
+  await pressButton('Приложить файл');
+  await pressButton('PDF');
+}
+
+/** Launches the app at `url` against a fake server with `data`. */
+export async function launchWithFakeServer(url: string, data = {}) {
+  const server = await createFakeServer(data);
+  const phone = await createPhone(server);
+  await phone.launchApp(url);
+  return { server, phone };
+}
+
+/** Opens the screen of `request`, the only one on a fake server. */
+export async function openRequest(request) {
+  const url = `/help-requests/${request.id}`;
+  const { server, phone } = await launchWithFakeServer(url, { helpRequests: [request] });
+  await screen.findByRole('header', { name: /Обращение №/ });
+  return { server, phone, url };
+}
