@@ -9,6 +9,9 @@ import {
   type TextVariant,
 } from '@/theme';
 
+/** Onest's tabular digits have wide side bearings, which would read as thousands separators. */
+const TABULAR_TRACKING_EM = -0.025;
+
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
   /** Overrides the variant's weight. */
@@ -34,7 +37,10 @@ export function Text({
       {...textProps}
       style={[
         { ...metrics, fontFamily: fontFamilies[weight ?? defaultWeight], color: colors[tone] },
-        tabular && { fontVariant: ['tabular-nums'] },
+        tabular && {
+          fontVariant: ['tabular-nums'],
+          letterSpacing: metrics.fontSize * TABULAR_TRACKING_EM,
+        },
         style,
       ]}
     />
