@@ -16,7 +16,7 @@ function getPhotoPaths(complexNumber: string): string[] {
 }
 
 const typicalProperty = buildProperty({
-  photos: getPhotoPaths('01'),
+  photos: getPhotoPaths('02'),
   flats: [
     { type: 'Студия', areaM2: 26.4, priceRub: 4_850_000 },
     { type: '1-комнатная', areaM2: 38.2, priceRub: 6_120_000 },
@@ -28,7 +28,7 @@ const neighborProperty = buildProperty({
   id: 'neighbor',
   name: 'ЖК «Липовый парк», вторая очередь',
   priceFrom: 5_300_000,
-  photos: getPhotoPaths('02'),
+  photos: getPhotoPaths('01'),
 });
 
 const extremeProperty = buildProperty({

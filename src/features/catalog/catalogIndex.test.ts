@@ -3,8 +3,9 @@ import {
   countPropertiesByRegion,
   createCatalogIndex,
   DEFAULT_CRITERIA,
-  searchCatalog,
-} from './searchCatalog';
+  filterCatalog,
+  sortCatalog,
+} from './catalogIndex';
 
 const regions = [{ code: 'RU-MOS', name: 'Московская область' }];
 const index = createCatalogIndex(
@@ -34,7 +35,7 @@ const index = createCatalogIndex(
 );
 
 function searchIds(criteria) {
-  return searchCatalog(index, { ...DEFAULT_CRITERIA, ...criteria }).map(({ id }) => id);
+  return filterCatalog(index, { ...DEFAULT_CRITERIA, ...criteria }).map(({ id }) => id);
 }
 
 test.each([
@@ -43,7 +44,7 @@ test.each([
   ['completion', ['birch', 'tower', 'linden']],
   ['discount', ['birch', 'linden', 'tower']],
 ])('sorts by %s', (sortOrder, expectedIds) => {
-  expect(searchIds({ sortOrder })).toEqual(expectedIds);
+  expect(sortCatalog(index, sortOrder).map(({ property }) => property.id)).toEqual(expectedIds);
 });
 
 test.each([

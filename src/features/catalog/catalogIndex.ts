@@ -44,7 +44,7 @@ const COMPARATORS: Record<SortOrder, Comparator> = {
     second.property.discountPct - first.property.discountPct || comparePrices(first, second),
 };
 
-/** Computes, once per catalog download, what `searchCatalog` needs on every keystroke. */
+/** Computes, once per catalog download, what `filterCatalog` needs on every keystroke. */
 export function createCatalogIndex(
   properties: readonly Property[],
   regions: readonly Region[],
@@ -64,8 +64,12 @@ export function createCatalogIndex(
   });
 }
 
-/** Returns the properties that meet `criteria`, in its sort order. */
-export function searchCatalog(
+export function sortCatalog(index: readonly CatalogEntry[], sortOrder: SortOrder): CatalogEntry[] {
+  return [...index].sort(COMPARATORS[sortOrder]);
+}
+
+/** Returns the properties that meet `criteria`, in the order of `index`. */
+export function filterCatalog(
   index: readonly CatalogEntry[],
   criteria: CatalogCriteria,
 ): Property[] {
@@ -79,7 +83,7 @@ export function searchCatalog(
         (categories.length === 0 || categories.includes(property.priceCategory)) &&
         matchesSearchTerms(searchText, terms),
     )
-    .sort(COMPARATORS[criteria.sortOrder])
+
     .map((entry) => entry.property);
 }
 
@@ -89,7 +93,7 @@ export function countPropertiesByRegion(
   criteria: CatalogCriteria,
 ): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const { regionCode } of searchCatalog(index, { ...criteria, regionCode: null })) {
+  for (const { regionCode } of filterCatalog(index, { ...criteria, regionCode: null })) {
     counts.set(regionCode, (counts.get(regionCode) ?? 0) + 1);
   }
   return counts;

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useAffordability } from '@/features/calculator';
 import { useProfile } from '@/features/profile';
 import { parseAmountInput } from '@/lib/amountInput';
-import { DEFAULT_CRITERIA, type CatalogCriteria } from './searchCatalog';
+import { DEFAULT_CRITERIA, type CatalogCriteria } from './catalogIndex';
 
 export interface CatalogFilters {
   criteria: CatalogCriteria;

@@ -5,7 +5,7 @@ import { RegionSheet, useRegion } from '@/features/regions';
 import { formatRubles } from '@/lib/numberFormat';
 import { Chip } from '@/ui';
 import type { PriceCategory } from '../queries';
-import { countPropertiesByRegion, type CatalogEntry } from '../searchCatalog';
+import { countPropertiesByRegion, type CatalogEntry } from '../catalogIndex';
 import type { CatalogFilters } from '../useCatalogFilters';
 import { BudgetSheet } from './BudgetSheet';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, Text } from '@/ui';
-import type { CatalogCriteria } from '../searchCatalog';
+import type { CatalogCriteria } from '../catalogIndex';
 import type { CatalogFilters } from '../useCatalogFilters';
 
 interface NoMatchesProps {

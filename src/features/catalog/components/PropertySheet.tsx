@@ -6,7 +6,7 @@ import { QueryContent } from '@/api';
 import { EmptyState, Icon, SearchField, Sheet } from '@/ui';
 import { useFavorites } from '../favorites';
 import { useProperties, type Property } from '../queries';
-import { DEFAULT_CRITERIA, searchCatalog } from '../searchCatalog';
+import { DEFAULT_CRITERIA, filterCatalog } from '../catalogIndex';
 import { useCatalogIndex } from '../useCatalogIndex';
 import { EmptyCatalogState } from './EmptyCatalogState';
 import { PropertyRow } from './PropertyRow';
@@ -37,10 +37,10 @@ export function PropertySheet({ visible, onSelect, onClose }: PropertySheetProps
 function PropertyOptions({ onSelect }: Pick<PropertySheetProps, 'onSelect'>): ReactNode {
   const { t } = useTranslation();
   const propertiesQuery = useProperties();
-  const index = useCatalogIndex();
+  const index = useCatalogIndex(DEFAULT_CRITERIA.sortOrder);
   const [searchQuery, setSearchQuery] = useState('');
   const favoriteIds = new Set(useFavorites().map((favorite) => favorite.id));
-  const matches = searchCatalog(index, { ...DEFAULT_CRITERIA, searchQuery });
+  const matches = filterCatalog(index, { ...DEFAULT_CRITERIA, searchQuery });
   const options = [
     ...matches.filter(({ id }) => favoriteIds.has(id)),
     ...matches.filter(({ id }) => !favoriteIds.has(id)),

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OptionSheet, Text, TextButton } from '@/ui';
-import { SORT_ORDERS, type SortOrder } from '../searchCatalog';
+import { SORT_ORDERS, type SortOrder } from '../catalogIndex';
 
 interface ResultsHeaderProps {
   propertyCount: number;

@@ -11,7 +11,7 @@ import { PropertyList } from '../components/PropertyList';
 import { PropertyMap } from '../components/PropertyMap';
 import { PropertyCardsSkeleton } from '../components/skeletons';
 import { useProperties } from '../queries';
-import { searchCatalog } from '../searchCatalog';
+import { filterCatalog } from '../catalogIndex';
 import { useCatalogFilters } from '../useCatalogFilters';
 import { useCatalogIndex } from '../useCatalogIndex';
 
@@ -21,11 +21,11 @@ export function CatalogScreen(): ReactNode {
   const { t } = useTranslation();
   const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]>('list');
   const propertiesQuery = useProperties();
-  const index = useCatalogIndex();
   const filters = useCatalogFilters();
   // The search field updates first; the results follow in a render that typing can interrupt.
   const criteria = useDeferredValue(filters.criteria);
-  const properties = useMemo(() => searchCatalog(index, criteria), [index, criteria]);
+  const index = useCatalogIndex(criteria.sortOrder);
+  const properties = useMemo(() => filterCatalog(index, criteria), [index, criteria]);
 
   function renderResults(): ReactNode {
     if (viewMode === 'map' && index.length > 0) {
