@@ -26,6 +26,8 @@ use crate::state::AppState;
 
 /// Leaves most of a second for the rebuild, so a response is at most about one second old.
 const POLL_INTERVAL: Duration = Duration::from_millis(250);
+/// Keeps a connection that hangs from stopping all later refreshes.
+const LOAD_TIMEOUT: Duration = Duration::from_secs(10);
 
 #[derive(Default)]
 pub struct ContentCache {
@@ -130,7 +132,9 @@ impl ContentCache {
 impl Entry {
     /// `versions` predates the load, so an edit in between causes another rebuild and is not lost.
     async fn build(pool: &PgPool, content: &Content, versions: &Versions) -> Result<Self> {
-        let json = content.load_json(pool).await?;
+        let json = tokio::time::timeout(LOAD_TIMEOUT, content.load_json(pool))
+            .await
+            .map_err(|elapsed| sqlx::Error::Io(elapsed.into()))??;
         let body = tokio::task::spawn_blocking(|| json.map(EncodedBody::new).transpose()).await??;
         Ok(Self {
             version: versions.get_version(content),

@@ -166,6 +166,15 @@ async fn names_a_field_of_the_wrong_type() {
 }
 
 #[tokio::test]
+async fn names_the_expected_date_format() {
+    let offer = create_bank_offer(json!({ "validFrom": "31.01.2026" }));
+
+    let message = get_error_message(json!({ "bankOffers": [offer] })).await;
+
+    assert!(message.ends_with("expected YYYY-MM-DD"), "{message}");
+}
+
+#[tokio::test]
 async fn names_a_misspelled_field() {
     let message = get_property_error(json!({ "discount": 3 })).await;
 

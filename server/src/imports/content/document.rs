@@ -4,7 +4,7 @@ use std::collections::HashMap;
 use std::hash::Hash;
 use std::path::Path;
 
-use anyhow::{Context, bail};
+use anyhow::{Context, anyhow, bail};
 use serde::Deserialize;
 use serde::de::DeserializeOwned;
 use serde_json::{Map, Value};
@@ -153,7 +153,14 @@ fn parse_section<T: Validate, K: Eq + Hash>(
 }
 
 fn parse_record<T: DeserializeOwned>(record: RawRecord) -> anyhow::Result<T> {
-    Ok(serde_path_to_error::deserialize(Value::Object(record))?)
+    serde_path_to_error::deserialize(Value::Object(record)).map_err(|error| {
+        // chrono's own messages do not name the expected format.
+        match error.path().to_string().as_str() {
+            "validFrom" | "validTo" => anyhow!("{error}; expected YYYY-MM-DD"),
+            "publishedAt" | "updatedAt" => anyhow!("{error}; expected YYYY-MM-DDThh:mm:ssZ"),
+            _ => error.into(),
+        }
+    })
 }
 
 fn parse_property(mut record: RawRecord, photo_ids: &PhotoIds) -> anyhow::Result<PropertyInput> {

@@ -86,7 +86,8 @@ impl TestResponse {
     /// Returns `field` of each element of the JSON array in the body.
     #[track_caller]
     pub fn list_field(&self, field: &str) -> Vec<Value> {
-        let records: Vec<Value> = serde_json::from_str(self.text()).expect(self.text());
+        assert_eq!(self.status, 200, "body: {}", self.text());
+        let records: Vec<Value> = serde_json::from_str(self.text()).unwrap();
         records.iter().map(|record| record[field].clone()).collect()
     }
 
