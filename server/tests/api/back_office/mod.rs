@@ -1,4 +1,15 @@
+mod accounts;
+mod association;
+mod editors;
 mod guard;
+mod html;
 mod imports;
+mod lookups;
+mod navigation;
+mod news;
+mod offers;
+mod photos;
+mod properties;
+mod regions;
 mod requests;
 mod sign_in;
