@@ -35,6 +35,7 @@ static ASSETS: &[Asset] = &[
         [
             "styles/base.css",
             "styles/layout.css",
+            "styles/sidebar.css",
             "styles/components.css",
             "styles/controls.css",
             "styles/fields.css",

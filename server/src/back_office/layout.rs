@@ -11,21 +11,31 @@ use url::form_urlencoded;
 use super::paging::PAGE_PARAMETER;
 use super::{CurrentSpecialist, Flash};
 use crate::error::{Error, Result};
+use crate::state::AppState;
 
 pub struct Layout {
     pub specialist: CurrentSpecialist,
     pub flash: Option<Flash>,
     pub url: PageUrl,
+    /// Help requests that await an answer, counted up to 100.
+    pub awaiting_request_count: i64,
 }
 
-impl<S: Send + Sync> FromRequestParts<S> for Layout {
+impl FromRequestParts<AppState> for Layout {
     type Rejection = Error;
 
-    async fn from_request_parts(parts: &mut Parts, state: &S) -> Result<Self> {
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> Result<Self> {
+        let count_query = sqlx::query_scalar!(
+            r#"SELECT count(*) AS "count!" FROM (
+                SELECT FROM help_requests WHERE awaiting_since IS NOT NULL
+                ORDER BY awaiting_since LIMIT 100
+            ) AS awaiting"#,
+        );
         Ok(Self {
             specialist: CurrentSpecialist::from_request_parts(parts, state).await?,
             flash: Flash::from_cookies(&CookieJar::from_headers(&parts.headers)),
             url: PageUrl::from(&parts.uri),
+            awaiting_request_count: count_query.fetch_one(&state.pool).await?,
         })
     }
 }

@@ -1,8 +1,9 @@
 {%- import "back_office/macros/ui.html" as ui -%}
 
-{%- macro section_link(section, icon_name, label) -%}
+{%- macro section_link(section, icon_name, label, count=0) -%}
 <a href="/back-office/{{ section }}"{% if layout.url.is_in_section(section) %} aria-current="page"{% endif %}>
   {{- ui::icon(icon_name) }}{{ label -}}
+  {% if count > 0 %}<span class="count" title="Ждут ответа">{% if count > 99 %}99+{% else %}{{ count }}{% endif %}</span>{% endif %}
 </a>
 {%- endmacro -%}
 
@@ -16,7 +17,7 @@
   <header class="sidebar">
     {% include "back_office/brand.html" %}
     <nav aria-label="Разделы">
-      {{ section_link("requests", "chat", "Обращения") }}
+      {{ section_link("requests", "chat", "Обращения", layout.awaiting_request_count) }}
       {{ section_link("lookups", "document", "Статусы документов") }}
       <hr>
       {{ section_link("properties", "building", "Новостройки") }}

@@ -47,6 +47,7 @@ function resetBusyForms() {
 }
 
 window.addEventListener('pageshow', resetBusyForms);
+window.navigation?.addEventListener('navigateerror', resetBusyForms);
 
 window.addEventListener('beforeunload', (event) => {
   if (!document.querySelector('form[data-warn-unsaved][data-unsaved]:not([aria-busy])')) return;
@@ -67,6 +68,12 @@ document.querySelector('[data-insecure-context]')?.toggleAttribute('hidden', isS
 // On a phone the navigation and the filter chips scroll sideways.
 for (const link of document.querySelectorAll('a[aria-current]')) {
   link.parentElement.scrollLeft = link.offsetLeft - (innerWidth - link.offsetWidth) / 2;
+}
+
+// A back link returns to its list with the search, filter and page that the list last had.
+sessionStorage.setItem(location.pathname, location.search);
+for (const link of document.querySelectorAll('.back-link')) {
+  link.search ||= sessionStorage.getItem(link.pathname) ?? '';
 }
 
 // askama cannot place the title block twice, so the tab's title is derived from the heading.

@@ -169,6 +169,23 @@
   }
 }
 
+/* A progress bar at the top of the window while a submission takes noticeable time. */
+body:has([aria-busy='true'])::after {
+  content: '';
+  position: fixed;
+  inset: 0 100% auto 0;
+  z-index: 3;
+  height: 3px;
+  background: var(--primary);
+  animation: advance 30s 0.3s cubic-bezier(0, 1, 0.3, 1) forwards;
+}
+
+@keyframes advance {
+  to {
+    right: 3%;
+  }
+}
+
 dialog:modal {
   width: 460px;
   margin: auto !important;

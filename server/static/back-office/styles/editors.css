@@ -122,11 +122,17 @@
   font-size: var(--text-label);
 }
 
-.flat .input-group input:not(:last-child) {
-  padding-right: 38px;
-}
-
 @media (max-width: 720px) {
+  .action-bar {
+    gap: 6px;
+    padding: 8px;
+  }
+
+  .action-bar .button {
+    padding-inline: 8px;
+    font-size: var(--text-label);
+  }
+
   .flat-headings {
     display: none;
   }

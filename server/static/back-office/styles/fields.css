@@ -90,7 +90,7 @@ select {
 }
 
 .input-group input:not(:last-child) {
-  padding-right: 52px;
+  padding-right: 38px;
 }
 
 .input-unit {

@@ -54,6 +54,10 @@ td .secondary {
   white-space: nowrap;
 }
 
+.numeric + :where(:not(.numeric)) {
+  padding-left: 32px;
+}
+
 .row-link {
   color: inherit;
   font-weight: 600;
@@ -120,6 +124,10 @@ td .excerpt {
 
   tbody tr td:nth-child(n) {
     padding: 3px 0;
+  }
+
+  td:first-child {
+    margin-bottom: 4px;
   }
 
   td[data-label] {

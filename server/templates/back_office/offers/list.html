@@ -31,15 +31,15 @@
               <a class="row-link" href="/back-office/offers/{{ offer.id }}/edit">{{ offer.bank_name }}</a>
               <span class="secondary">{{ offer.program.label() }}{% if offer.origin == RecordOrigin::DailyJob %} · обновляется ежедневно{% endif %}</span>
             </td>
-            <td class="numeric" data-label="Ставка"><strong>{{ offer.rate_pct|number }}&nbsp;%</strong></td>
+            <td class="numeric" data-label="Ставка"><strong>{{ offer.rate_pct|number }}%</strong></td>
             <td class="numeric" data-label="Кредит до">{{ offer.max_loan_rub|rubles }}</td>
-            <td class="numeric" data-label="Взнос от">{{ offer.min_down_pct|number }}&nbsp;%</td>
+            <td class="numeric" data-label="Взнос от">{{ offer.min_down_pct|number }}%</td>
             <td class="numeric" data-label="Срок до">{{ offer.max_term_months }}&nbsp;мес.</td>
             <td class="nowrap" data-label="Период">
               с {{ offer.valid_from|date }}
               <span class="secondary">{% if let Some(valid_to) = offer.valid_to %}по {{ valid_to|date }}{% else %}бессрочно{% endif %}</span>
             </td>
-            <td>
+            <td data-label="Статус">
               {% if layout.url.has_parameter_value("status", "expired") %}{{ ui::badge("Истекло") }}
               {% else if offer.valid_from > today %}{{ ui::badge("Запланировано", "info") }}
               {% else %}{{ ui::badge("Действует", "success") }}{% endif %}

@@ -65,11 +65,12 @@
   <div class="form-actions action-bar">
     {% if status == PropertyStatus::Published %}
       <button class="button button-primary">Сохранить</button>
+      {{ ui::dialog_button("withdraw", "Снять с публикации", class="button-danger") }}
     {% else %}
       <button class="button button-tonal">Сохранить</button>
       <button class="button button-primary" name="action" value="publish">Опубликовать</button>
+      {% if stored.is_some() && status == PropertyStatus::Draft %}{{ ui::dialog_button("withdraw", "Снять", class="button-danger") }}{% endif %}
     {% endif %}
-    {% if stored.is_some() && status != PropertyStatus::Withdrawn %}{{ ui::dialog_button("withdraw", "Снять", class="button-danger") }}{% endif %}
   </div>
 {% endcall %}
 {% if let Some(property) = stored %}

@@ -37,10 +37,15 @@ pub async fn list_properties(
     layout: Layout,
     paging: Paging,
 ) -> Result<Response> {
-    let (status, is_incomplete_only) = match layout.url.get_parameter("status") {
-        "incomplete" => (Some(PropertyStatus::Draft), true),
-        status => (parse_variant(status).ok(), false),
+    use PropertyStatus::{Draft, Published, Withdrawn};
+
+    let is_incomplete_only = layout.url.has_parameter_value("status", "incomplete");
+    let statuses = match parse_variant(layout.url.get_parameter("status")) {
+        Ok(status) => vec![status],
+        Err(_) if is_incomplete_only => vec![Draft],
+        Err(_) => vec![Draft, Published, Withdrawn],
     };
+    // Without the cardinality test, a generic plan expects no matches and sorts the whole table.
     let rows = sqlx::query_as!(
         PropertyRow,
         r#"SELECT id, status AS "status: _", name, developer_name, price_from,
@@ -49,14 +54,13 @@ pub async fn list_properties(
             (SELECT name FROM regions WHERE code = region_code) AS region_name
         FROM properties WHERE id IN (
             SELECT id FROM properties
-            WHERE search_text LIKE ALL ($1)
-                AND ($2::property_status IS NULL OR status = $2)
+            WHERE (cardinality($1::text[]) < 1 OR search_text LIKE ALL ($1)) AND status = ANY ($2)
                 AND (NOT $3 OR num_nulls(region_code, price_category, lat, lon) > 0)
             ORDER BY name, id LIMIT $4 OFFSET $5
         )
         ORDER BY name, id"#,
         &create_search_patterns(layout.url.get_parameter("q")),
-        status as Option<PropertyStatus>,
+        statuses as Vec<PropertyStatus>,
         is_incomplete_only,
         paging.get_limit(),
         paging.get_offset(),
