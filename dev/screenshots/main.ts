@@ -2,9 +2,10 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { chromium } from '@playwright/test';
+import { chromium, type Browser } from '@playwright/test';
 import { getLaunchOptions } from '../preview/browser';
 import { buildPreview, servePreview } from '../preview/previewBuild';
+import { captureBackOffice } from './backOffice/captureBackOffice';
 import { captureScene, SCREENSHOT_DIRECTORY } from './captureScene';
 import type { Scene } from './scene';
 import { VARIANTS } from './variants';
@@ -14,7 +15,11 @@ const { values: options, positionals: namePrefixes } = parseArgs({
   options: { 'skip-build': { type: 'boolean' }, variant: { type: 'string', multiple: true } },
 });
 
-function isSelected(name: string): boolean {
+function isVariantSelected(name: string): boolean {
+  return options.variant?.includes(name) ?? true;
+}
+
+function isSceneSelected(name: string): boolean {
   return namePrefixes.length === 0 || namePrefixes.some((prefix) => name.startsWith(prefix));
 }
 
@@ -27,12 +32,12 @@ async function loadScenes(): Promise<Scene[]> {
   return modules.flatMap((module) => module.scenes);
 }
 
-async function captureScreenshots(): Promise<void> {
-  const scenes = (await loadScenes()).filter((scene) => isSelected(scene.name));
-  const variants = VARIANTS.filter(({ name }) => options.variant?.includes(name) ?? true);
+async function captureApp(browser: Browser): Promise<void> {
+  const scenes = (await loadScenes()).filter((scene) => isSceneSelected(scene.name));
+  if (scenes.length === 0) return;
+  const variants = VARIANTS.filter((variant) => isVariantSelected(variant.name));
   if (!options['skip-build']) await buildPreview();
   const preview = await servePreview();
-  const browser = await chromium.launch(getLaunchOptions());
 
   for (const scene of scenes) {
     await captureScene(browser, preview.url, scene, variants).catch((error: Error) => {
@@ -41,8 +46,14 @@ async function captureScreenshots(): Promise<void> {
     });
   }
 
-  await browser.close();
   await preview.stop();
+}
+
+async function captureScreenshots(): Promise<void> {
+  const browser = await chromium.launch(getLaunchOptions());
+  await captureApp(browser);
+  await captureBackOffice(browser, { isSceneSelected, isVariantSelected });
+  await browser.close();
   console.log(`Screenshots are in ${SCREENSHOT_DIRECTORY}`);
 }
 
