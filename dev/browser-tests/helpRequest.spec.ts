@@ -1,0 +1,115 @@
+import { readFile } from 'node:fs/promises';
+import { test as baseTest, expect } from '@playwright/test';
+import { openPreview } from '../preview/browser';
+import { servePreview } from '../preview/previewBuild';
+import { runServerCommand } from '../server/serverBinary';
+import { startTemporaryServer } from '../server/temporaryServer';
+
+const PASSWORD = 'browser-test-password';
+
+function createPdf(name) {
+  return { name, mimeType: 'application/pdf', buffer: Buffer.from(`%PDF-1.4\n% ${name}\n%%EOF\n`) };
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+const test = baseTest.extend({
+  async server({}, provideFixture) {
+    const server = await startTemporaryServer();
+    await provideFixture(server);
+    await server.stop();
+  },
+
+  async app({ page, server }, provideFixture) {
+    const preview = await servePreview();
+    await openPreview(page, `${preview.url}/help`, { apiUrl: server.url });
+    await provideFixture(page);
+    await preview.stop();
+  },
+
+  async backOffice({ browser, server }, provideFixture) {
+    await runServerCommand(
+      ['specialist', 'create', 'lawyer', '--name', 'Юрист'],
+      server.settings,
+      PASSWORD,
+    );
+    const page = await browser.newPage({ viewport: { width: 1280, height: 900 } });
+    await page.goto(`${server.url}/back-office`);
+    await page.getByLabel('Логин').fill('lawyer');
+    await page.getByLabel('Пароль').fill(PASSWORD);
+    await pressButton(page, 'Войти');
+    await expect(page.getByRole('heading', { name: 'Обращения', exact: true })).toBeVisible();
+    await provideFixture(page);
+    await page.close();
+  },
+});
+
+test('a request passes through every specialist state, with a file each way', async ({
+  app,
+  backOffice,
+}) => {
+  const certificate = createPdf('Свидетельство.pdf');
+  const sampleReport = createPdf('Образец рапорта.pdf');
+
+  await test.step('the user sends a question', async () => {
+    await pressButton(app, 'Вопрос юристу');
+    await app.getByLabel('Как к вам обращаться').fill('Алексей');
+    await app.getByRole('textbox', { name: 'Телефон' }).fill('8 900 000-00-00');
+    await app.getByLabel('Ваш вопрос').fill('Как исправить дату включения в реестр?');
+    await app.getByRole('checkbox').click();
+    // Without this check, polling would hide a live socket that never connects.
+    const firstFrame = app
+      .waitForEvent('websocket')
+      .then((socket) => socket.waitForEvent('framereceived'));
+    await pressButton(app, 'Отправить');
+    expect((await firstFrame).payload).toBe('{"type":"refetch"}');
+    await expect(app.getByLabel('Отправлено, текущий этап')).toBeVisible();
+  });
+
+  await test.step('the specialist takes it and asks for documents', async () => {
+    await backOffice.reload();
+    await backOffice.getByRole('link', { name: '№ 1001' }).click();
+    await pressButton(backOffice, 'Принять на рассмотрение');
+    await expect(app.getByLabel('На рассмотрении, текущий этап')).toBeVisible();
+    await pressButton(backOffice, 'Взять в работу');
+    await expect(app.getByLabel('В работе, текущий этап')).toBeVisible();
+    await pressButton(backOffice, 'Запросить документы');
+    await expect(app.getByLabel('Нужны документы, требует вашего внимания')).toBeVisible();
+  });
+
+  await test.step("the specialist receives the user's file", async () => {
+    await pressButton(app, 'Приложить файл');
+    const [chooser] = await Promise.all([app.waitForEvent('filechooser'), pressButton(app, 'PDF')]);
+    await chooser.setFiles(certificate);
+    await pressButton(app, 'Отправить сообщение');
+    await expect(app.getByText('Файлы удаляются через 180 дней')).toBeVisible();
+
+    await backOffice.reload();
+    const link = backOffice.getByRole('link', { name: certificate.name });
+    const content = await link.evaluate(async ({ href }) => (await fetch(href)).text());
+    expect(content).toBe(certificate.buffer.toString());
+  });
+
+  await test.step("the user receives the specialist's file", async () => {
+    await pressButton(backOffice, 'Взять в работу');
+    await expect(app.getByLabel('В работе, текущий этап')).toBeVisible();
+    await backOffice.getByLabel('Ответ', { exact: true }).fill('Подайте рапорт по образцу.');
+    await backOffice.getByLabel('Файлы').setInputFiles(sampleReport);
+    await pressButton(backOffice, 'Отправить');
+
+    const [download] = await Promise.all([
+      app.waitForEvent('download'),
+      pressButton(app, `Открыть файл ${sampleReport.name}`),
+    ]);
+    expect(await readFile(await download.path())).toEqual(sampleReport.buffer);
+  });
+
+  await test.step('the specialist completes it', async () => {
+    await pressButton(backOffice, 'Завершить');
+    await pressButton(backOffice, 'Да, завершить');
+    await expect(app.getByLabel('Завершено, пройдено')).toBeVisible();
+    await expect(app.getByRole('textbox', { name: 'Сообщение' })).toBeHidden();
+  });
+});
