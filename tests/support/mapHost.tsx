@@ -6,7 +6,7 @@ import type { MapHostProps } from '@/native/WebViewMapHost';
 /** At this zoom, only pins that share coordinates form a cluster. */
 const WHOLE_WORLD = { bounds: { west: -180, south: -90, east: 180, north: 90 }, zoom: 22 };
 
-type PageBehavior = 'ready' | 'missing' | 'failing' | 'hanging';
+type PageBehavior = 'ready' | 'missing' | 'failing';
 
 /** Creates a map host that renders each marker as a button inside the test ID `map`. */
 export function createTestMap(initialBehaviors: Record<string, PageBehavior> = {}) {

@@ -1,0 +1,42 @@
+import { createFakeServer, createPhone, screen, userEvent } from '../../support';
+import { profileRecord } from '@/features/profile';
+import { addCalendarMonths, getToday } from '@/lib/calendarDate';
+
+test.each([
+  ['Договор ЦЖЗ', ['lookups', 'agreement']],
+  ['Выдача свидетельства', ['lookups', 'certificate']],
+  ['Сохранённые расчёты', ['calculations']],
+  ['Избранное', ['favorites']],
+  ['Предложения банков', ['offers']],
+  ['О приложении', ['about']],
+])('the row «%s» opens its screen', async (name, expectedSegments) => {
+  const phone = await createPhone(await createFakeServer());
+  const app = await phone.launchApp('/more');
+
+  await userEvent.press(await screen.findByRole('button', { name }));
+
+  expect(app.getSegments()).toEqual(expectedSegments);
+});
+
+test.each([
+  [62, null, 'В НИС 5 лет · ≈ 1 860 000 ₽'],
+  [3, 100_000, 'В НИС 3 месяца · 100 000 ₽'],
+  [0, null, 'В НИС меньше месяца · ≈ 0 ₽'],
+])(
+  '%i months with known savings of %s read «%s»',
+  async (monthCount, knownSavingsRub, expected) => {
+    const schemeParams = {
+      year: 2026,
+      annualContributionRub: 360_000,
+      maxAgeYears: 45,
+      minMembershipYears: 3,
+    };
+    const phone = await createPhone(await createFakeServer({ schemeParams }));
+    const entryDate = addCalendarMonths(getToday(), -monthCount);
+    phone.writeRecord(profileRecord, { ...profileRecord.defaultValue, entryDate, knownSavingsRub });
+
+    await phone.launchApp('/more');
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  },
+);
