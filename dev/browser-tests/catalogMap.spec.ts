@@ -5,6 +5,7 @@ import { createDemoData } from '../fakeServer/demoData';
 import type { Listener } from '../listenOnLoopback';
 import { interceptMapProviders, PROVIDER_URLS } from '../mapProviders/interceptMapProviders';
 import { serveMapPages } from '../mapProviders/serveMapPages';
+import { suppressMapTimeouts } from '../mapProviders/suppressMapTimeouts';
 import { openPreview } from '../preview/browser';
 import { servePreview } from '../preview/previewBuild';
 
@@ -16,6 +17,8 @@ test.beforeAll(async () => {
   server = await startFakeServer(createDemoData());
 });
 test.afterAll(() => Promise.all([preview.stop(), server.stop()]));
+
+function leaveUnanswered() {}
 
 async function selectRegion(page: Page, name: string) {
   await page.getByRole('button', { name: /^Регион/ }).click();
@@ -37,39 +40,43 @@ test.describe('with map keys', () => {
   });
   test.afterEach(() => stopMapServer());
 
-  test('a pin opens its mini card, and the card opens the property', async ({ page }) => {
-    const map = await openMap(page, 'Воронежская область');
+  test.describe('on Mapbox', () => {
+    test.beforeEach(({ page }) => suppressMapTimeouts(page));
 
-    await map.getByRole('button', { name: 'Яблоневая слобода' }).click();
-    await page.getByRole('button', { name: 'Яблоневая слобода' }).click();
+    test('a pin opens its mini card, and the card opens the property', async ({ page }) => {
+      const map = await openMap(page, 'Воронежская область');
 
-    await expect(page).toHaveURL(/\/property\/yablonevaya-sloboda$/);
-  });
+      await map.getByRole('button', { name: 'Яблоневая слобода' }).click();
+      await page.getByRole('button', { name: 'Яблоневая слобода' }).click();
 
-  test('a tap on a cluster zooms in until it splits', async ({ page }) => {
-    const map = await openMap(page, 'Краснодарский край');
+      await expect(page).toHaveURL(/\/property\/yablonevaya-sloboda$/);
+    });
 
-    await map.getByRole('button', { name: '3 новостройки' }).click();
+    test('a tap on a cluster zooms in until it splits', async ({ page }) => {
+      const map = await openMap(page, 'Краснодарский край');
 
-    await expect(
-      map.getByRole('button', { name: /Липовый парк|Кубанские террасы|Тёплый ветер/ }).first(),
-    ).toBeInViewport();
-  });
+      await map.getByRole('button', { name: '3 новостройки' }).click();
 
-  test('a filter change replaces the pins without reloading the page', async ({ page }) => {
-    const map = await openMap(page, 'Воронежская область');
-    await expect(map.getByRole('button', { name: 'Яблоневая слобода' })).toBeVisible();
-    const getLoadTime = () => map.locator('body').evaluate(() => performance.timeOrigin);
-    const loadTime = await getLoadTime();
+      await expect(
+        map.getByRole('button', { name: /Липовый парк|Кубанские террасы|Тёплый ветер/ }).first(),
+      ).toBeInViewport();
+    });
 
-    await selectRegion(page, 'Калининградская область');
+    test('a filter change replaces the pins without reloading the page', async ({ page }) => {
+      const map = await openMap(page, 'Воронежская область');
+      await expect(map.getByRole('button', { name: 'Яблоневая слобода' })).toBeVisible();
+      const getLoadTime = () => map.locator('body').evaluate(() => performance.timeOrigin);
+      const loadTime = await getLoadTime();
 
-    await expect(map.getByRole('button', { name: 'Каштановый двор' })).toBeInViewport();
-    expect(await getLoadTime()).toBe(loadTime);
+      await selectRegion(page, 'Калининградская область');
+
+      await expect(map.getByRole('button', { name: 'Каштановый двор' })).toBeInViewport();
+      expect(await getLoadTime()).toBe(loadTime);
+    });
   });
 
   test('Yandex replaces Mapbox when its tiles hang', async ({ page }) => {
-    await page.route(PROVIDER_URLS.mapboxTiles, () => {});
+    await page.route(PROVIDER_URLS.mapboxTiles, leaveUnanswered);
 
     const map = await openMap(page, 'Воронежская область');
 
@@ -77,9 +84,8 @@ test.describe('with map keys', () => {
   });
 
   test('Retry loads the map after Mapbox has failed and Yandex has hung', async ({ page }) => {
-    const ignoreRequest = () => {};
     await page.route(PROVIDER_URLS.mapboxScript, (route) => route.abort());
-    await page.route(PROVIDER_URLS.yandexScript, ignoreRequest, { times: 1 });
+    await page.route(PROVIDER_URLS.yandexScript, leaveUnanswered, { times: 1 });
     const map = await openMap(page, 'Воронежская область');
 
     await page.getByRole('button', { name: 'Повторить' }).click();

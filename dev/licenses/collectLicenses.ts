@@ -24,7 +24,7 @@ function findCopyright(directory: string): string | null {
   const fileName = readdirSync(directory).find((name) => /^licen[cs]e/i.test(name));
   if (fileName === undefined) return null;
   const text = readFileSync(path.join(directory, fileName), 'utf8');
-  const holder = /^\s*Copyright (?:\(c\) |© )?([^<(\r\n]+)/im.exec(text)?.[1];
+  const holder = /^\s*Copyright (?:\(c\) |© )?(.+?)(?: ?[<(]| http|$)/im.exec(text)?.[1];
   return holder === undefined ? null : `© ${holder.trim()}`;
 }
 

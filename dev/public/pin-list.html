@@ -12,11 +12,14 @@
         background: var(--background);
         color: var(--onSurfaceVariant);
         font:
-          14px/20px system-ui,
+          14px/20px -apple-system,
+          Roboto,
+          Arial,
           sans-serif;
       }
       p {
-        margin: 0 4px 12px;
+        min-height: 44px;
+        margin: 10px 56px 10px 4px;
       }
       main {
         overflow: hidden;
@@ -33,7 +36,9 @@
         background: var(--surface);
         color: var(--onSurface);
         font:
-          16px/22px system-ui,
+          16px/22px -apple-system,
+          Roboto,
+          Arial,
           sans-serif;
         text-align: left;
       }

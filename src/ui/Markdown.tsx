@@ -1,4 +1,4 @@
-import { lexer, type MarkedToken, type Token, type Tokens } from 'marked';
+import type { MarkedToken, Token, Tokens } from 'marked';
 import { Fragment, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from './Divider';
@@ -7,8 +7,15 @@ import { Text } from './Text';
 
 /** Renders Markdown as native text. HTML in `source` is shown as written. */
 export function Markdown({ source }: { source: string }): ReactNode {
-  const tokens = useMemo(() => lexer(source), [source]);
+  const tokens = useMemo(() => parseMarkdown(source), [source]);
   return <Blocks tokens={tokens} className="gap-3" />;
+}
+
+function parseMarkdown(source: string): Token[] {
+  // Loading marked compiles about 100 regular expressions, which an import would add to every launch.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { lexer }: typeof import('marked') = require('marked');
+  return lexer(source);
 }
 
 function Blocks({ tokens, className }: { tokens: Token[]; className: string }): ReactNode {

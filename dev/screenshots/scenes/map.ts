@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { faults } from '../../fakeServer';
 import { serveMapPages } from '../../mapProviders/serveMapPages';
+import { suppressMapTimeouts } from '../../mapProviders/suppressMapTimeouts';
 import type { Scene } from '../scene';
 
 /** Opens the map of `regionName`, or of the whole catalog, and taps the marker named `markerName`. */
@@ -16,7 +17,10 @@ async function openMap(page: Page, regionName?: string, markerName?: string): Pr
 
 const renderedMap = {
   path: '/',
-  setUp: (page, server) => serveMapPages(page, server.url),
+  setUp: async (page, server) => {
+    await suppressMapTimeouts(page);
+    return serveMapPages(page, server.url);
+  },
   waitUntilReady: async (page) => {
     await page.frameLocator('iframe').locator('canvas ~ * > .marker').first().waitFor();
     await page.waitForTimeout(1000);

@@ -17,7 +17,9 @@ body,
   transform: translate(-50%, -50%);
   border: 0;
   font:
-    600 14px/20px system-ui,
+    600 14px/20px -apple-system,
+    Roboto,
+    Arial,
     sans-serif;
   white-space: nowrap;
   cursor: pointer;

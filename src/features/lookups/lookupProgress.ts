@@ -1,7 +1,7 @@
 import type { TimelineStep } from '@/ui';
 import type { LookupKind } from './queries';
 
-const USUAL_STATES = {
+export const USUAL_STATES = {
   agreement: ['received', 'in_review', 'signed', 'paid'],
   certificate: ['received', 'processing', 'signed', 'dispatched'],
 } as const;

@@ -33,6 +33,15 @@ test('loading fails 15 seconds after it began', () => {
   expect(getState().status).toBe('failed');
 });
 
+test('a second signal from Mapbox does not count against Yandex', () => {
+  const { getState, dispatch } = renderFallback();
+
+  dispatch('mapboxFailure');
+  dispatch('mapboxFailure');
+
+  expect(getState()).toMatchObject({ provider: 'yandex', status: 'loading' });
+});
+
 test('a ready map does not time out', () => {
   const { getState, dispatch } = renderFallback();
 
@@ -55,7 +64,7 @@ test('a ready map whose process ends is loaded again', () => {
   const { getState, dispatch } = renderFallback();
   dispatch('ready');
 
-  dispatch('failure');
+  dispatch('mapboxFailure');
 
   expect(getState()).toEqual({ provider: 'mapbox', status: 'loading', attemptNumber: 2 });
 });

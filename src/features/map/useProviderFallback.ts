@@ -11,30 +11,19 @@ interface FallbackState {
   attemptNumber: number;
 }
 
-type FallbackAction = 'ready' | 'failure' | 'mapboxTimeout' | 'timeout' | 'retry';
+type FallbackAction = 'ready' | 'mapboxFailure' | 'yandexFailure' | 'retry';
 
 function startAttempt(attemptNumber: number): FallbackState {
   return { provider: 'mapbox', status: 'loading', attemptNumber };
 }
 
 function reduceFallback(state: FallbackState, action: FallbackAction): FallbackState {
-  const { provider, status, attemptNumber } = state;
-  switch (action) {
-    case 'ready':
-      return { ...state, status: 'ready' };
-    case 'failure':
-      // A map that was ready fails when the system ends its process, which is no fault of the provider.
-      if (status === 'ready') return startAttempt(attemptNumber + 1);
-      return provider === 'mapbox'
-        ? { ...state, provider: 'yandex' }
-        : { ...state, status: 'failed' };
-    case 'mapboxTimeout':
-      return status === 'loading' ? { ...state, provider: 'yandex' } : state;
-    case 'timeout':
-      return status === 'loading' ? { ...state, status: 'failed' } : state;
-    case 'retry':
-      return startAttempt(attemptNumber + 1);
-  }
+  if (action === 'ready') return { ...state, status: 'ready' };
+  // A map that was ready fails when the system ends its process, which is no fault of the provider.
+  if (action === 'retry' || state.status === 'ready') return startAttempt(state.attemptNumber + 1);
+  return action === 'mapboxFailure'
+    ? { ...state, provider: 'yandex' }
+    : { ...state, status: 'failed' };
 }
 
 /** Selects the provider whose page to load: Mapbox first, then Yandex. */
@@ -45,8 +34,8 @@ export function useProviderFallback(): [FallbackState, Dispatch<FallbackAction>]
   useEffect(() => {
     if (!isLoading) return;
     const timers = [
-      setTimeout(() => dispatch('mapboxTimeout'), MAPBOX_TIMEOUT_MS),
-      setTimeout(() => dispatch('timeout'), REQUEST_TIMEOUT_MS),
+      setTimeout(() => dispatch('mapboxFailure'), MAPBOX_TIMEOUT_MS),
+      setTimeout(() => dispatch('yandexFailure'), REQUEST_TIMEOUT_MS),
     ];
     return () => timers.forEach((timer) => clearTimeout(timer));
   }, [isLoading]);

@@ -1,4 +1,5 @@
 import {
+  buildProperty,
   createFakeServer,
   createPhone,
   createTestMap,
@@ -9,7 +10,6 @@ import {
 } from '../../support';
 import * as Location from 'expo-location';
 import { profileRecord } from '@/features/profile';
-import { createDemoData } from '../../../dev/fakeServer/demoData';
 
 jest.mock('expo-location', () => ({
   Accuracy: { Low: 2 },
@@ -21,7 +21,7 @@ const properties = [
   { id: 'north', name: 'Северный', regionCode: 'RU-KDA', lat: 45.1, lon: 39 },
   { id: 'first', name: 'Первый корпус', regionCode: 'RU-MOW', lat: 55.7, lon: 37.6 },
   { id: 'second', name: 'Второй корпус', regionCode: 'RU-MOW', lat: 55.7, lon: 37.6 },
-].map((fields) => ({ ...createDemoData().properties[0], priceFrom: 4_850_000, ...fields }));
+].map((fields) => buildProperty({ priceFrom: 4_850_000, ...fields }));
 
 async function pressControl(role, name) {
   await userEvent.press(await screen.findByRole(role, { name }));

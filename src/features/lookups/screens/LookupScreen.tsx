@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import * as z from 'zod/mini';
 import { LOOKUP_NUMBER_FORMATS, LookupNumberField, useProfile } from '@/features/profile';
-import { Button, Card, FormBody, Screen, StackHeader, Text, useToast } from '@/ui';
+import { Button, Card, FormBody, Screen, StackHeader, useToast } from '@/ui';
 import { LookupOutcome } from '../components/LookupOutcome';
+import { LookupPreviewCard } from '../components/LookupPreviewCard';
 import { useLookupQuery, type LookupKind } from '../queries';
 
 /** An agreement is found by the certificate's number, and a certificate by the participant's. */
@@ -79,9 +80,7 @@ function LookupScreen({ kind }: { kind: LookupKind }): ReactNode {
           <Button label={t('lookups.submit')} loading={query.isFetching} onPress={submitNumber} />
         </Card>
         {submittedNumber === null ? (
-          <Text variant="label" tone="onSurfaceVariant" className="px-1">
-            {t(`lookups.${kind}.description`)}
-          </Text>
+          <LookupPreviewCard kind={kind} />
         ) : (
           <LookupOutcome query={query} saveButton={saveButton} />
         )}

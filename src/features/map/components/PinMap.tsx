@@ -99,7 +99,7 @@ function ThemedPinMap({
         setViewport(event.viewport);
         return dispatch('ready');
       case 'mapFailed':
-        return dispatch('failure');
+        return dispatch(`${provider}Failure`);
       case 'viewportChanged':
         return setViewport(event.viewport);
       case 'markerPressed':
@@ -123,7 +123,7 @@ function ThemedPinMap({
           ref={hostRef}
           pageUrl={`${config.apiUrl}/map/${provider}`}
           onMessage={handleMessage}
-          onError={() => dispatch('failure')}
+          onError={() => dispatch(`${provider}Failure`)}
         />
       </View>
       {isReady ? (
