@@ -52,14 +52,14 @@ test.describe('with map keys', () => {
       await expect(page).toHaveURL(/\/property\/yablonevaya-sloboda$/);
     });
 
-    test('a tap on a cluster zooms in until it splits', async ({ page }) => {
+    test('a tap on a cluster zooms in to its pins', async ({ page }) => {
       const map = await openMap(page, 'Краснодарский край');
 
       await map.getByRole('button', { name: '3 новостройки' }).click();
 
-      await expect(
-        map.getByRole('button', { name: /Липовый парк|Кубанские террасы|Тёплый ветер/ }).first(),
-      ).toBeInViewport();
+      for (const name of ['Липовый парк', 'Кубанские террасы', 'Тёплый ветер']) {
+        await expect(map.getByRole('button', { name })).toBeInViewport();
+      }
     });
 
     test('a filter change replaces the pins without reloading the page', async ({ page }) => {

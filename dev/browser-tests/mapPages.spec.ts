@@ -118,6 +118,15 @@ for (const provider of ['mapbox', 'yandex']) {
 }
 
 test.describe('the shared page script', () => {
+  test('fits bounds when the inset covers most of the map', async ({ page }) => {
+    const { events, sendCommand } = await openMapPage(page, 'mapbox');
+
+    const bounds = { west: 37.5, south: 55.7, east: 37.7, north: 55.8 };
+    await sendCommand({ type: 'moveCamera', camera: { bounds, bottomInset: 800 } });
+
+    await expect.poll(() => events.at(-1).viewport.bounds.north).toBeGreaterThan(55.8);
+  });
+
   test('shows markup in a label as text', async ({ page }) => {
     const { sendCommand } = await openMapPage(page, 'yandex');
 

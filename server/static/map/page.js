@@ -19,9 +19,9 @@ export function startMapPage(createAdapter) {
     const command = parseCommand(event);
     switch (command?.type) {
       case 'createMap':
-        return void createMap(createAdapter, command.camera, command.theme);
+        return void createMap(createAdapter, limitInset(command.camera), command.theme);
       case 'moveCamera':
-        return adapter?.moveCamera(command.camera);
+        return adapter?.moveCamera(limitInset(command.camera));
       case 'setMarkers':
         return drawMarkers(command.markers);
     }
@@ -30,6 +30,16 @@ export function startMapPage(createAdapter) {
   // Android dispatches on `document` and iOS on `window`; the capture phase sees both.
   window.addEventListener('message', handleMessage, { capture: true });
   postEvent({ type: 'pageLoaded' });
+}
+
+/**
+ * Leaves room to fit bounds on a small screen: Mapbox does not move when the padding exceeds the map.
+ * @param {Camera} camera
+ * @returns {Camera}
+ */
+function limitInset(camera) {
+  if (!('bounds' in camera)) return camera;
+  return { ...camera, bottomInset: Math.min(camera.bottomInset, window.innerHeight / 4) };
 }
 
 /** @param {MapEvent} event */

@@ -17,17 +17,17 @@ export function getOverviewTarget(
   pins: readonly Coordinates[],
   regionCenter: Coordinates | null,
 ): CameraTarget {
-  if (pins.length > 0) return { bounds: calculateBounds(pins) };
+  if (pins.length > 0) return { bounds: calculateBounds(pins, PIN_MARGIN_DEGREES) };
   return regionCenter === null ? { bounds: EUROPEAN_RUSSIA_BOUNDS } : getCityTarget(regionCenter);
 }
 
-function calculateBounds(pins: readonly Coordinates[]): Bounds {
+export function calculateBounds(pins: readonly Coordinates[], marginDegrees = 0): Bounds {
   const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
   for (const { lat, lon } of pins) {
-    bounds.west = Math.min(bounds.west, lon - PIN_MARGIN_DEGREES);
-    bounds.south = Math.min(bounds.south, lat - PIN_MARGIN_DEGREES);
-    bounds.east = Math.max(bounds.east, lon + PIN_MARGIN_DEGREES);
-    bounds.north = Math.max(bounds.north, lat + PIN_MARGIN_DEGREES);
+    bounds.west = Math.min(bounds.west, lon - marginDegrees);
+    bounds.south = Math.min(bounds.south, lat - marginDegrees);
+    bounds.east = Math.max(bounds.east, lon + marginDegrees);
+    bounds.north = Math.max(bounds.north, lat + marginDegrees);
   }
   return bounds;
 }

@@ -8,15 +8,14 @@ export function createMarker(
   group: PinGroup,
   selectedPinIds: readonly string[],
 ): Marker {
-  const { id, lat, lon, pinCount } = group;
-  const pins = 'pins' in group ? group.pins : [];
+  const { id, lat, lon, pins } = group;
   const marker = { id, lat, lon, isSelected: pins.some((pin) => selectedPinIds.includes(pin.id)) };
 
   const [pin] = pins;
-  if (pin !== undefined && pinCount === 1) {
+  if (pin !== undefined && pins.length === 1) {
     const { label, title } = pin;
     return { ...marker, kind: 'pin', label, accessibilityLabel: `${title}, ${label}` };
   }
-  const accessibilityLabel = t('map.cluster', { count: pinCount });
-  return { ...marker, kind: 'cluster', label: String(pinCount), accessibilityLabel };
+  const accessibilityLabel = t('map.cluster', { count: pins.length });
+  return { ...marker, kind: 'cluster', label: String(pins.length), accessibilityLabel };
 }

@@ -1,11 +1,12 @@
 import Supercluster from 'supercluster';
-import type { Coordinates, Viewport } from './protocol';
-
-/** Pins that still overlap at this zoom, about 25 m apart, count as sharing coordinates. */
-const MAX_CLUSTER_ZOOM = 17;
+import { calculateBounds } from './camera';
+import type { Bounds, Coordinates } from './protocol';
 
 /** About the width of a price pin, so that pins do not overlap. */
 const CLUSTER_RADIUS_PX = 72;
+
+/** About 30 m of latitude. */
+const SHARED_POSITION_DEGREES = 0.0003;
 
 export interface MapPin extends Coordinates {
   id: string;
@@ -15,16 +16,20 @@ export interface MapPin extends Coordinates {
   title: string;
 }
 
-/** One marker's content: pins to select, or a cluster that splits at `expansionZoom`. */
-export type PinGroup = Coordinates & { id: string; pinCount: number } & (
-    { pins: MapPin[] } | { expansionZoom: number }
-  );
+/** The pins that one marker stands for. */
+export interface PinGroup extends Coordinates {
+  id: string;
+  pins: MapPin[];
+}
 
-export type PinIndex = Supercluster<{ pin: MapPin }, object>;
+type PinIndex = Supercluster<{ pin: MapPin }, object>;
 
-export function createPinIndex(pins: readonly MapPin[]): PinIndex {
+/** Clusters `pins` at the integer `zoom` only: indexing every zoom takes several times longer. */
+export function createPinIndex(pins: readonly MapPin[], zoom: number): PinIndex {
+  const level = Math.max(zoom, 0);
   const index: PinIndex = new Supercluster({
-    maxZoom: MAX_CLUSTER_ZOOM,
+    minZoom: level,
+    maxZoom: level,
     radius: CLUSTER_RADIUS_PX,
   });
   return index.load(
@@ -36,26 +41,30 @@ export function createPinIndex(pins: readonly MapPin[]): PinIndex {
   );
 }
 
-/** Covers one more screen on each side of `viewport`, so that a drag reveals no empty area. */
-export function findPinGroups(index: PinIndex, { bounds, zoom }: Viewport): PinGroup[] {
-  const width = bounds.east - bounds.west;
-  const height = bounds.north - bounds.south;
+/** Covers one more screen on each side of `bounds`, so that a drag reveals no empty area. */
+export function findPinGroups(index: PinIndex, { west, south, east, north }: Bounds): PinGroup[] {
+  const width = east - west;
+  const height = north - south;
   const features = index.getClusters(
-    [bounds.west - width, bounds.south - height, bounds.east + width, bounds.north + height],
-    Math.min(Math.round(zoom), MAX_CLUSTER_ZOOM),
+    [west - width, south - height, east + width, north + height],
+    index.options.maxZoom,
   );
 
   return features.map(({ geometry, properties }) => {
     if ('pin' in properties) {
       const { pin } = properties;
-      return { id: `pin:${pin.id}`, lat: pin.lat, lon: pin.lon, pinCount: 1, pins: [pin] };
+      return { id: `pin:${pin.id}`, lat: pin.lat, lon: pin.lon, pins: [pin] };
     }
-    const { cluster_id: clusterId, point_count: pinCount } = properties;
     const [lon, lat] = geometry.coordinates as [number, number];
-    const group = { id: `cluster:${clusterId}`, lat, lon, pinCount };
-    const expansionZoom = index.getClusterExpansionZoom(clusterId);
-    if (expansionZoom <= MAX_CLUSTER_ZOOM) return { ...group, expansionZoom };
-    const leaves = index.getLeaves(clusterId, Infinity);
-    return { ...group, pins: leaves.map((leaf) => leaf.properties.pin) };
+    const pins = index
+      .getLeaves(properties.cluster_id, Infinity)
+      .map((leaf) => leaf.properties.pin);
+    return { id: `cluster:${properties.cluster_id}`, lat, lon, pins };
   });
+}
+
+/** Whether the group's pins are too close for zooming in to help. True for a single pin. */
+export function hasSharedPosition({ pins }: PinGroup): boolean {
+  const { west, south, east, north } = calculateBounds(pins);
+  return Math.max(east - west, north - south) < SHARED_POSITION_DEGREES;
 }

@@ -5,9 +5,9 @@ import { playSelectionHaptic } from '@/native/haptics';
 import type { MapHostHandle } from '@/native/WebViewMapHost';
 import { useServices } from '@/services';
 import { useTheme } from '@/theme';
-import { getCityTarget, getOverviewTarget } from '../camera';
+import { calculateBounds, getCityTarget, getOverviewTarget } from '../camera';
 import { createMarker } from '../markers';
-import { createPinIndex, findPinGroups, type MapPin } from '../pinGroups';
+import { hasSharedPosition, type MapPin } from '../pinGroups';
 import {
   parseMapEvent,
   type CameraTarget,
@@ -15,6 +15,7 @@ import {
   type MapCommand,
   type Viewport,
 } from '../protocol';
+import { usePinGroups } from '../usePinGroups';
 import { useProviderFallback } from '../useProviderFallback';
 import { LocationButton } from './LocationButton';
 import { MapStatusOverlay } from './MapStatusOverlay';
@@ -53,8 +54,7 @@ function ThemedPinMap({
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const isReady = status === 'ready';
 
-  const index = useMemo(() => createPinIndex(pins), [pins]);
-  const groups = useMemo(() => (viewport ? findPinGroups(index, viewport) : []), [index, viewport]);
+  const groups = usePinGroups(pins, viewport);
   const overview = useMemo(() => getOverviewTarget(pins, regionCenter), [pins, regionCenter]);
 
   function sendCommand(command: MapCommand): void {
@@ -81,9 +81,13 @@ function ThemedPinMap({
     const group = groups.find(({ id }) => id === markerId);
     if (group === undefined || viewport === null) return;
     playSelectionHaptic();
-    const center = { lat: group.lat, lon: group.lon };
-    moveCamera({ center, zoom: 'pins' in group ? viewport.zoom : group.expansionZoom });
-    onSelectPins('pins' in group ? group.pins.map((pin) => pin.id) : []);
+    if (hasSharedPosition(group)) {
+      moveCamera({ center: { lat: group.lat, lon: group.lon }, zoom: viewport.zoom });
+      onSelectPins(group.pins.map((pin) => pin.id));
+    } else {
+      moveCamera({ bounds: calculateBounds(group.pins) });
+      onSelectPins([]);
+    }
   }
 
   function handleMessage(message: string): void {
