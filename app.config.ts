@@ -49,7 +49,8 @@ export function createExpoConfig(rootDirectory: string): ExpoConfig {
       ],
     },
     plugins: [
-      'expo-router',
+      // The sitemap is a developer's screen that a deep link could open.
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         {

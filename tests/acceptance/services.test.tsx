@@ -1,10 +1,10 @@
-import { createPhone, createRealServer, screen, userEvent } from '../support';
+import { createPhone, createRealServer, pressButton, screen, userEvent } from '../support';
 import { Linking } from 'react-native';
 
 async function lookUpNumber(rowName, fieldLabel, text) {
-  await userEvent.press(await screen.findByRole('button', { name: rowName }));
+  await pressButton(rowName);
   await userEvent.paste(await screen.findByLabelText(fieldLabel), text);
-  await userEvent.press(screen.getByRole('button', { name: 'Проверить' }));
+  await pressButton('Проверить');
 }
 
 test('check 9: an unknown certificate number is not found', async () => {
@@ -30,7 +30,7 @@ test('check 10: a participant number shows its state and date, and is saved to t
   expect(await screen.findByText('Свидетельство подписано')).toBeOnTheScreen();
   expect(screen.getByText('Обновлено 29 декабря 2026')).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Сохранить номер в профиле' }));
+  await pressButton('Сохранить номер в профиле');
   await phone.launchApp('/profile');
   expect(await screen.findByLabelText('Номер участника НИС')).toHaveDisplayValue(
     '0000 1111 2222 3333 4444',
@@ -53,7 +53,7 @@ test("check 11: the hotline opens the dialer with the association's toll-free nu
   await phone.launchApp('/more');
   await screen.findByText('8 800 000-00-01');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Позвонить на горячую линию' }));
+  await pressButton('Позвонить на горячую линию');
 
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:88000000001');
 });

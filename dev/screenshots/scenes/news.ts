@@ -16,9 +16,10 @@ export const scenes: Scene[] = [
   {
     name: 'news-offline',
     path: '/news',
-    interact: async (page) => {
-      await page.waitForLoadState('networkidle');
-      await page.context().setOffline(true);
+    interact: async (page, server) => {
+      await page.waitForFunction(() => JSON.stringify(localStorage).includes('purchase-steps'));
+      server.setFault('/news', faults.offline);
+      await page.reload();
     },
     expectedText: /Данные от/,
   },

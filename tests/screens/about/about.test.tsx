@@ -1,4 +1,4 @@
-import { createFakeServer, createPhone, screen, userEvent } from '../../support';
+import { createFakeServer, createPhone, pressButton, screen } from '../../support';
 import { Linking } from 'react-native';
 
 const association = {
@@ -7,10 +7,6 @@ const association = {
   privacyText: '## Политика ассоциации',
   contactEmail: 'help@association.example',
 };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openAbout({ isOffline = false } = {}) {
   const phone = await createPhone(await createFakeServer({ association }));

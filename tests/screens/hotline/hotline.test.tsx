@@ -1,4 +1,4 @@
-import { createFakeServer, createPhone, screen, userEvent } from '../../support';
+import { createFakeServer, createPhone, pressButton, screen } from '../../support';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
@@ -8,7 +8,7 @@ async function callHotlineOffline(path) {
   const phone = await createPhone(await createFakeServer());
   phone.goOffline();
   await phone.launchApp(path);
-  await userEvent.press(await screen.findByRole('button', { name: 'Позвонить на горячую линию' }));
+  await pressButton('Позвонить на горячую линию');
 }
 
 beforeEach(() => jest.mocked(Linking.openURL).mockClear());
@@ -26,7 +26,7 @@ test('a device that cannot call shows the number to copy', async () => {
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No activity handles tel:'));
   await callHotlineOffline('/more');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Скопировать номер' }));
+  await pressButton('Скопировать номер');
 
   expect(setStringAsync).toHaveBeenCalledWith('8 800 000-00-00');
   expect(await screen.findByText('Номер скопирован')).toBeOnTheScreen();

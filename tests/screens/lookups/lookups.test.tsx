@@ -1,4 +1,11 @@
-import { createFakeServer, createPhone, faults, screen, userEvent } from '../../support';
+import {
+  createFakeServer,
+  createPhone,
+  faults,
+  pressButton,
+  screen,
+  userEvent,
+} from '../../support';
 import { profileRecord } from '@/features/profile';
 
 const AGREEMENT = {
@@ -20,7 +27,7 @@ async function openLookup({ lookup = AGREEMENT, certificateNumber = null } = {})
 
 async function submitNumber(text = '2611-00012345') {
   await userEvent.paste(await screen.findByLabelText('Номер свидетельства'), text);
-  await userEvent.press(screen.getByRole('button', { name: 'Проверить' }));
+  await pressButton('Проверить');
 }
 
 test('a pasted number shows its state, timeline and note', async () => {
@@ -45,7 +52,7 @@ test('a second check shows the new state', async () => {
   await screen.findByText('Договор возвращён');
 
   server.data.lookups = [{ ...AGREEMENT, state: 'signed', stateLabel: 'Договор подписан' }];
-  await userEvent.press(screen.getByRole('button', { name: 'Проверить' }));
+  await pressButton('Проверить');
 
   expect(await screen.findByText('Договор подписан')).toBeOnTheScreen();
 });
@@ -82,7 +89,7 @@ test("another number can replace the profile's", async () => {
   await screen.findByText('Не найдено, проверьте номер');
   await submitNumber();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Заменить номер в профиле' }));
+  await pressButton('Заменить номер в профиле');
 
   expect(phone.readRecord(profileRecord).certificateNumber).toBe('2611-00012345');
 });
@@ -99,7 +106,7 @@ test.each([
   await screen.findByText(expectedTitle);
 
   server.clearFaults();
-  await userEvent.press(screen.getByRole('button', { name: 'Повторить' }));
+  await pressButton('Повторить');
 
   expect(await screen.findByText('Договор возвращён')).toBeOnTheScreen();
 });

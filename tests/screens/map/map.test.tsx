@@ -3,6 +3,8 @@ import {
   createFakeServer,
   createPhone,
   createTestMap,
+  pressButton,
+  pressControl,
   screen,
   userEvent,
   waitFor,
@@ -22,10 +24,6 @@ const properties = [
   { id: 'first', name: 'Первый корпус', regionCode: 'RU-MOW', lat: 55.7, lon: 37.6 },
   { id: 'second', name: 'Второй корпус', regionCode: 'RU-MOW', lat: 55.7, lon: 37.6 },
 ].map((fields) => buildProperty({ priceFrom: 4_850_000, ...fields }));
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 function findPin() {
   return screen.findByRole('button', { name: 'Северный, 4,9 млн' });
@@ -52,7 +50,7 @@ describe('pins', () => {
   test('a tap on pins that share coordinates offers each property', async () => {
     await openMap({}, 'RU-MOW');
 
-    await pressControl('button', '2 новостройки');
+    await pressButton('2 новостройки');
 
     expect(await screen.findAllByRole('button', { name: /корпус/ })).toHaveLength(2);
   });
@@ -61,7 +59,7 @@ describe('pins', () => {
     const map = await openMap();
     await findPin();
 
-    await pressControl('button', /^Регион/);
+    await pressButton(/^Регион/);
     await pressControl('radio', 'Москва');
 
     expect(within(screen.getByTestId('map')).getByRole('button')).toHaveAccessibleName(
@@ -90,7 +88,7 @@ describe('fallback', () => {
   test('when both providers fail, the notice leads to the list', async () => {
     await openMap({ mapbox: 'failing', yandex: 'failing' });
 
-    await pressControl('button', 'Показать список');
+    await pressButton('Показать список');
 
     expect(await screen.findByRole('button', { name: /^Северный, от/ })).toBeOnTheScreen();
   });
@@ -100,7 +98,7 @@ describe('fallback', () => {
     await screen.findByText('Карта не загрузилась');
 
     map.behaviors.mapbox = 'ready';
-    await pressControl('button', 'Повторить');
+    await pressButton('Повторить');
 
     await findPin();
     expect(map.loadedProviders).toEqual(['mapbox', 'yandex', 'mapbox']);
@@ -125,7 +123,7 @@ describe('location', () => {
     getPosition.mockResolvedValue({ coords: { latitude: 59.9386, longitude: 30.3641 } });
     const map = await openMap();
 
-    await pressControl('button', 'Моё местоположение');
+    await pressButton('Моё местоположение');
 
     await waitFor(() => expect(map.getCamera().center).toEqual({ lat: 59.9, lon: 30.4 }));
   });
@@ -134,7 +132,7 @@ describe('location', () => {
     requestPermission.mockResolvedValue({ granted: false });
     const map = await openMap();
 
-    await pressControl('button', 'Моё местоположение');
+    await pressButton('Моё местоположение');
 
     await screen.findByText(/^Нет доступа к геопозиции/);
     expect(map.getCamera().center).toEqual({ lat: 45.04, lon: 38.98 });
@@ -144,7 +142,7 @@ describe('location', () => {
     getPosition.mockRejectedValue(new Error('Location services are off'));
     await openMap();
 
-    await pressControl('button', 'Моё местоположение');
+    await pressButton('Моё местоположение');
 
     expect(await screen.findByText('Не удалось определить местоположение')).toBeOnTheScreen();
   });

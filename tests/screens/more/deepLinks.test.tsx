@@ -1,8 +1,12 @@
-import { createFakeServer, createPhone, screen, userEvent } from '../../support';
+import { createFakeServer, createPhone, pressButton, screen } from '../../support';
+import { Linking } from 'react-native';
 
+/** Launches the app as the system does: iOS and Android report `url` through different calls. */
 async function openLink(url) {
+  jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValue(url);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
   const phone = await createPhone(await createFakeServer());
-  return phone.launchApp(url);
+  return phone.launchApp(null);
 }
 
 test.each([
@@ -11,9 +15,10 @@ test.each([
   ['domvstroyu://help-requests/one', ['help-requests', '[id]']],
 ])('%s opens its screen, and Back leads to the tabs', async (url, expectedSegments) => {
   const app = await openLink(url);
+  await screen.findByRole('button', { name: 'Назад' });
   expect(app.getSegments()).toEqual(expectedSegments);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Назад' }));
+  await pressButton('Назад');
 
   expect(await screen.findByRole('tab', { name: 'Каталог' })).toBeOnTheScreen();
 });
@@ -24,7 +29,7 @@ test.each(['domvstroyu://unknown/link', 'domvstroyu://lookups/unknown'])(
     await openLink(url);
     await screen.findByText('Такой страницы нет');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Открыть каталог' }));
+    await pressButton('Открыть каталог');
 
     expect(await screen.findByRole('header', { name: 'Каталог' })).toBeOnTheScreen();
   },

@@ -1,4 +1,4 @@
-import { createFakeServer, createPhone, screen, userEvent } from '../../support';
+import { createFakeServer, createPhone, pressButton, screen } from '../../support';
 import { profileRecord } from '@/features/profile';
 import { addCalendarMonths, getToday } from '@/lib/calendarDate';
 
@@ -13,7 +13,7 @@ test.each([
   const phone = await createPhone(await createFakeServer());
   const app = await phone.launchApp('/more');
 
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await pressButton(name);
 
   expect(app.getSegments()).toEqual(expectedSegments);
 });

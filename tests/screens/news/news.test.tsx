@@ -4,8 +4,8 @@ import {
   createJsonResponse,
   createPhone,
   faults,
+  pressButton,
   screen,
-  userEvent,
 } from '../../support';
 import { RefreshControl, Share } from 'react-native';
 
@@ -50,7 +50,7 @@ describe('the list', () => {
     await screen.findByText('Сервис временно недоступен');
 
     server.clearFaults();
-    await userEvent.press(screen.getByRole('button', { name: 'Повторить' }));
+    await pressButton('Повторить');
 
     expect(await screen.findByText('Банки снизили ставки')).toBeOnTheScreen();
   });
@@ -75,7 +75,7 @@ describe('an article', () => {
     phone.goOffline();
 
     await phone.launchApp('/news');
-    await userEvent.press(await screen.findByRole('button', { name: /^Банки/ }));
+    await pressButton(/^Банки/);
 
     expect(await screen.findByRole('header', { name: 'Что изменилось' })).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('an article', () => {
     const { phone } = await createReader();
     await phone.launchApp('/news/withdrawn');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Все новости' }));
+    await pressButton('Все новости');
 
     expect(await screen.findByRole('button', { name: /^Банки/ })).toBeOnTheScreen();
   });
@@ -112,7 +112,7 @@ describe('an article', () => {
     const { phone } = await createReader();
     await phone.launchApp('/news/rates');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Поделиться' }));
+    await pressButton('Поделиться');
 
     expect(share).toHaveBeenCalledWith({
       message: expect.stringMatching(

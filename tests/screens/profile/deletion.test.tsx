@@ -1,10 +1,13 @@
-import { createFakeServer, createPhone, screen, userEvent } from '../../support';
+import {
+  createFakeServer,
+  createPhone,
+  pressButton,
+  pressControl,
+  screen,
+  userEvent,
+} from '../../support';
 import { router } from 'expo-router';
 import { profileRecord } from '@/features/profile';
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function launchWithProfile(path = '/more') {
   const server = await createFakeServer();
@@ -19,22 +22,22 @@ async function launchWithProfile(path = '/more') {
 }
 
 async function confirmDeletion() {
-  await pressControl('button', 'Удалить профиль');
-  await pressControl('button', 'Удалить все данные');
+  await pressButton('Удалить профиль');
+  await pressButton('Удалить все данные');
   await screen.findByText('Профиль удалён');
 }
 
 async function deleteProfile() {
   await pressControl('tab', 'Ещё');
-  await pressControl('button', /^Профиль/);
+  await pressButton(/^Профиль/);
   await confirmDeletion();
 }
 
 test('Cancel keeps the profile', async () => {
   const { phone } = await launchWithProfile('/profile');
 
-  await pressControl('button', 'Удалить профиль');
-  await pressControl('button', 'Отмена');
+  await pressButton('Удалить профиль');
+  await pressButton('Отмена');
 
   expect(phone.readRecord(profileRecord).name).toBe('Алексей');
 });
@@ -96,9 +99,9 @@ test('later requests carry a new device ID', async () => {
   const previousDeviceId = phone.services.userStorage.getString('deviceId');
 
   await deleteProfile();
-  await pressControl('button', 'Договор ЦЖЗ');
+  await pressButton('Договор ЦЖЗ');
   await userEvent.paste(await screen.findByLabelText('Номер свидетельства'), '123456');
-  await pressControl('button', 'Проверить');
+  await pressButton('Проверить');
 
   await screen.findByText('Не найдено, проверьте номер');
   const { headers } = server.requests.find(({ path }) => path.startsWith('/lookups'));

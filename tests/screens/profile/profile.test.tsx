@@ -1,9 +1,5 @@
-import { createFakeServer, createPhone, screen, userEvent } from '../../support';
+import { createFakeServer, createPhone, pressButton, screen, userEvent } from '../../support';
 import { profileRecord } from '@/features/profile';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function fillFields(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {
