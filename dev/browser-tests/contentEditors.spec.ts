@@ -97,7 +97,7 @@ test('leaving a changed form asks first', async ({ page }) => {
   await expect.poll(() => dialogTypes).toEqual(['beforeunload']);
 });
 
-test('a form submitted after the session ended is saved by a reload', async ({
+test('a form submitted after the session ended can be sent again', async ({
   page,
   context,
   baseURL,
@@ -108,7 +108,7 @@ test('a form submitted after the session ended is saved by a reload', async ({
   await expect(page.getByRole('heading')).toHaveText('Сеанс завершён');
 
   await signInToBackOffice(await context.newPage(), baseURL);
-  await page.reload();
+  await submitWithButton(page, 'Отправить форму ещё раз');
 
   expect((await fetchProperty(page)).name).toBe('Сосны');
 });

@@ -51,7 +51,11 @@ export async function loadDemoData(page: Page, server: TemporaryServer): Promise
   await submitWithButton(page, 'Применить');
 
   for (const [index, request] of HELP_REQUESTS.entries()) {
-    await postFromApp(page, '/help-requests', { ...request, phone: `7900000000${index}` });
+    await postFromApp(page, '/help-requests', {
+      ...request,
+      consentedAt: new Date(),
+      phone: `7900000000${index}`,
+    });
   }
   await answerRequest(page);
   await page.goto('requests/1004');

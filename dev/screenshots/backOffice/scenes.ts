@@ -66,6 +66,20 @@ export const demoScenes: BackOfficeScene[] = [
     },
   },
   {
+    name: 'property-long-values',
+    path: 'properties/new',
+    async interact(page) {
+      await fillFields(page, {
+        Название: 'Многофункциональный жилой комплекс «Северо-Западные высоты»',
+        Тип: 'Двухуровневый пентхаус',
+        Площадь: '240,5',
+        Цена: '100000000',
+        Кешбэк: '1500000',
+      });
+      await submitWithButton(page, 'Сохранить');
+    },
+  },
+  {
     name: 'property-withdraw-dialog',
     path: 'properties/lipovy-park/edit',
     interact: (page) => pressButton(page, 'Снять с публикации'),
@@ -98,4 +112,13 @@ export const demoScenes: BackOfficeScene[] = [
   { name: 'regions-list', path: 'regions?q=край' },
   { name: 'region-edit', path: 'regions/RU-KDA/edit' },
   { name: 'association', path: 'association' },
+  // This scene signs out, so it is the last.
+  {
+    name: 'session-ended',
+    path: 'association',
+    async interact(page) {
+      await page.context().clearCookies();
+      await submitWithButton(page, 'Сохранить');
+    },
+  },
 ];

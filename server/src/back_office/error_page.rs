@@ -14,7 +14,7 @@ use crate::error::Error;
 struct ErrorPage {
     title: &'static str,
     message: &'static str,
-    is_session_expired: bool,
+    status: StatusCode,
 }
 
 /// Replaces the body of an error response, unless its handler has already rendered a page.
@@ -27,7 +27,7 @@ pub async fn convert_error_to_page(response: Response) -> Response {
     let page = ErrorPage {
         title,
         message,
-        is_session_expired: status == StatusCode::UNAUTHORIZED,
+        status,
     };
     let (mut parts, _) = response.into_parts();
     parts.headers.remove(header::CONTENT_TYPE);
@@ -39,8 +39,8 @@ fn describe_status(status: StatusCode) -> (&'static str, &'static str) {
     match status {
         StatusCode::UNAUTHORIZED => (
             "Сеанс завершён",
-            "Изменения пока не сохранены. Войдите в новой вкладке, затем вернитесь сюда и обновите \
-             страницу: браузер отправит форму ещё раз.",
+            "Изменения пока не сохранены. Войдите в новой вкладке, затем вернитесь сюда и \
+             отправьте форму ещё раз.",
         ),
         StatusCode::FORBIDDEN => (
             "Действие отклонено",
@@ -60,11 +60,11 @@ fn describe_status(status: StatusCode) -> (&'static str, &'static str) {
         ),
         StatusCode::SERVICE_UNAVAILABLE => (
             "Сервис временно недоступен",
-            "Обновите страницу через минуту. Если вы отправляли форму, браузер отправит её ещё раз.",
+            "Повторите через минуту. Пока эта страница открыта, введённые данные не пропадут.",
         ),
         status if status.is_server_error() => (
             "Что-то пошло не так",
-            "Обновите страницу. Если ошибка повторится, сообщите администратору.",
+            "Попробуйте ещё раз. Если ошибка повторится, сообщите администратору.",
         ),
         _ => (
             "Не удалось выполнить запрос",

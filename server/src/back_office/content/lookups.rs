@@ -48,6 +48,19 @@ impl StoredLookup {
         )
     }
 
+    /// Groups the digits of a participant number by four, as the app does.
+    fn format_number(&self) -> String {
+        if self.kind == LookupKind::Agreement {
+            return self.number.clone();
+        }
+        let groups = self
+            .number
+            .as_bytes()
+            .chunks(4)
+            .map(String::from_utf8_lossy);
+        groups.collect::<Vec<_>>().join(" ")
+    }
+
     fn get_intent(&self) -> &'static str {
         use LookupState::*;
         match self.state {

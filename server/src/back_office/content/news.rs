@@ -103,7 +103,14 @@ async fn submit_form(
     layout: Layout,
     mut form: FormState,
 ) -> Result<Response> {
-    let stored = fetch_stored_item(&state.pool, path).await?;
+    let stored = match fetch_stored_item(&state.pool, path).await {
+        // The article was deleted while its form was open. The typed text becomes a new draft.
+        Err(Error::NotFound) => {
+            form.set_value("publication.mode", "draft");
+            None
+        }
+        result => result?,
+    };
     if let Some(stored) = &stored {
         form.merge_stored_values(create_form(stored));
     }

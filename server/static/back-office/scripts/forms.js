@@ -16,6 +16,8 @@ addDelegatedListener('click', '[data-open-dialog]', (button) => {
   document.getElementById(button.dataset.openDialog).showModal();
 });
 
+addDelegatedListener('click', '[data-reload]', () => location.reload());
+
 addDelegatedListener('change', '[data-submit-on-change]', (control) => {
   control.form.requestSubmit();
 });

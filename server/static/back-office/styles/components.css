@@ -8,14 +8,6 @@
   box-shadow: var(--shadow-card);
 }
 
-.card:not(.stack, .empty-state, .table-card, .row) > * + * {
-  margin-top: 16px;
-}
-
-.card .card {
-  box-shadow: none;
-}
-
 .intent-neutral {
   background: var(--outline);
   color: var(--on-surface-variant);
@@ -109,8 +101,11 @@
   font-size: var(--text-caption);
 }
 
-.details dd + dt,
-.details > div + div {
+.details dd {
+  font-size: var(--text-dense);
+}
+
+.details dd + dt {
   margin-top: 12px;
 }
 
@@ -128,16 +123,32 @@
   font-size: var(--text-label);
 }
 
-.card .stat {
-  border-radius: var(--radius-control);
-  background: var(--surface-variant);
-}
-
 .stat strong {
   display: block;
   color: var(--on-surface);
   font-size: var(--text-headline);
   line-height: 1.25;
+}
+
+@media (max-width: 720px) {
+  .stats {
+    display: block;
+    padding-block: 10px;
+    border-radius: var(--radius-card);
+    background: var(--surface);
+  }
+
+  .stat {
+    display: flex;
+    flex-direction: row-reverse;
+    align-items: center;
+    justify-content: space-between;
+    padding: 4px var(--card-padding);
+  }
+
+  .stat strong {
+    font-size: var(--text-subtitle);
+  }
 }
 
 .toast {
@@ -188,7 +199,6 @@ body:has([aria-busy='true'])::after {
 
 dialog:modal {
   width: 460px;
-  margin: auto !important;
   padding: 24px;
   border: 0;
   border-radius: var(--radius-sheet);

@@ -56,8 +56,7 @@ dialog .button-danger {
 }
 
 .button-small {
-  gap: 4px;
-  padding: 4px 12px;
+  padding: 4px 14px;
   font-size: var(--text-label);
 }
 
@@ -158,13 +157,6 @@ a.button:not([href]),
   gap: 16px;
   color: var(--on-surface-variant);
   font-size: var(--text-label);
-}
-
-summary {
-  padding-block: 10px;
-  color: var(--primary);
-  font-weight: 500;
-  cursor: pointer;
 }
 
 @media (max-width: 720px) {

@@ -4,6 +4,9 @@
   position: sticky;
   bottom: 12px;
   z-index: 2;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
   padding: 10px;
   border: 1px solid var(--outline);
   border-radius: 24px;
@@ -129,6 +132,7 @@
   }
 
   .action-bar .button {
+    flex: 1 1 auto;
     padding-inline: 8px;
     font-size: var(--text-label);
   }
@@ -138,7 +142,7 @@
   }
 
   .flat {
-    grid-template-columns: minmax(0, 1fr) minmax(0, 1fr) var(--control-height);
+    grid-template-columns: 44% minmax(0, 1fr) var(--control-height);
   }
 
   .flat + .flat {

@@ -1,6 +1,6 @@
 /* Form fields. */
 
-:where(input:not([type='checkbox'], [type='radio'], [type='file']), select, textarea) {
+:where(input:not([type='radio'], [type='file']), select, textarea) {
   display: inline-block;
   width: 100%;
   min-height: var(--control-height);
@@ -124,6 +124,10 @@ select {
   text-align: center;
 }
 
+.segments:not(:has(:checked)) label + label {
+  background: linear-gradient(var(--outline) 0 0) left / 2px 20px no-repeat;
+}
+
 .segments label:has(:checked) {
   background: var(--surface-raised);
   box-shadow: 0 1px 3px #10182826;
@@ -145,25 +149,7 @@ select {
 
 :is(.segments label, .file-picker):has(:focus-visible) {
   outline: 2px solid var(--primary);
-}
-
-.checkbox {
-  display: inline-flex;
-  align-items: center;
-  gap: 10px;
-  min-height: var(--control-height);
-  cursor: pointer;
-}
-
-.checkbox input {
-  flex: none;
-  width: 20px;
-  height: 20px;
-  margin: 0;
-}
-
-.checkbox + .field-description {
-  margin: -8px 0 0 30px;
+  outline-offset: -1px;
 }
 
 .file-picker {
@@ -197,25 +183,8 @@ select {
 }
 
 :is(input, select, textarea)[aria-invalid],
-[aria-invalid] > .segments {
+[aria-invalid] > .segments,
+.field .file-picker:has([aria-invalid]) {
   border-color: var(--error);
   outline-color: var(--error);
-}
-
-.file-picker:has([aria-invalid]) {
-  border-color: var(--error);
-  outline-color: var(--error);
-}
-
-.form-actions {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: 8px;
-}
-
-@media (max-width: 720px) {
-  .form-actions .button {
-    flex: 1 1 auto;
-  }
 }

@@ -28,10 +28,6 @@
   max-width: min(88%, 560px);
   padding: 12px 16px 10px;
   border-radius: var(--radius-card) var(--radius-card) var(--radius-card) 6px;
-  background: var(--surface);
-}
-
-.card .message {
   background: var(--surface-variant);
 }
 
@@ -94,7 +90,6 @@ a.attachment[href]:hover strong {
   --marker-color: transparent;
   --marker-background: var(--outline);
   position: relative;
-  display: grid;
   padding-left: 34px;
 }
 
@@ -131,8 +126,21 @@ a.attachment[href]:hover strong {
   font-weight: 600;
 }
 
-.timeline :is(time, small) {
+/* The author and the time share the second line. */
+.timeline small::before {
+  content: '';
   display: block;
+}
+
+.timeline small::after {
+  content: ' ·';
+}
+
+.timeline time {
+  white-space: nowrap;
+}
+
+.timeline :is(small, time) {
   color: var(--on-surface-subtle);
   font-size: var(--text-caption);
   font-weight: 400;

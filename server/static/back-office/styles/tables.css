@@ -74,6 +74,10 @@ tr:has(.row-link):hover {
   background: var(--surface-variant);
 }
 
+td:first-child:has(> .excerpt) {
+  width: 46%;
+}
+
 td .excerpt {
   display: -webkit-box;
   overflow: hidden;
@@ -122,7 +126,8 @@ td .excerpt {
     border-top: 0;
   }
 
-  tbody tr td:nth-child(n) {
+  .table-card tbody td:nth-child(n) {
+    width: auto;
     padding: 3px 0;
   }
 

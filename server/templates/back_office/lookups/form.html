@@ -7,7 +7,7 @@
 {% block back %}{{ ui::back_link("/back-office/lookups", "Статусы документов") }}{% endblock %}
 {% block subtitle %}
   {%- if let Some(lookup) = stored -%}
-    {% if kind == LookupKind::Agreement %}Свидетельство{% else %}Участник{% endif %} №&nbsp;{{ lookup.number }} · обновлено {{ lookup.updated_at|date }}
+    {% if kind == LookupKind::Agreement %}Свидетельство{% else %}Участник{% endif %} №&nbsp;{{ lookup.format_number() }} · обновлено {{ lookup.updated_at|date }}
   {%- else -%}
     Новая запись
   {%- endif -%}

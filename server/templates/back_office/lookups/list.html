@@ -27,7 +27,7 @@
         {% for lookup in page.rows %}
           <tr>
             <td class="nowrap">
-              <a class="row-link" href="{{ lookup.get_url("edit") }}">{{ lookup.number }}</a>
+              <a class="row-link" href="{{ lookup.get_url("edit") }}">{{ lookup.format_number() }}</a>
               <span class="secondary">{% if lookup.kind == LookupKind::Agreement %}Договор ЦЖЗ{% else %}Выдача свидетельства{% endif %}</span>
             </td>
             <td data-label="Статус">{{ ui::badge(lookup.state.label(*lookup.kind), lookup.get_intent()) }}</td>

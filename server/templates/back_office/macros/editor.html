@@ -13,7 +13,7 @@
 
 {# The delete button opens the page's dialog with the ID `delete`. #}
 {% macro action_bar(can_delete) -%}
-<div class="form-actions action-bar">
+<div class="action-bar">
   <button class="button button-primary">Сохранить</button>
   {% if can_delete %}{{ ui::dialog_button("delete", "Удалить", class="button-danger", icon="trash") }}{% endif %}
 </div>

@@ -62,15 +62,6 @@ id="{{ name }}" name="{{ name }}" aria-describedby="{{ name }}-description"
 </fieldset>
 {%- endmacro %}
 
-{% macro checkbox(form, name, label, hint="") -%}
-<div class="field">
-  <label class="checkbox">
-    <input type="checkbox" {{ control_attributes(form, name) }}{% if !form.get_value(name).is_empty() %} checked{% endif %}>{{ label }}
-  </label>
-  {{ description(form, name, hint) }}
-</div>
-{%- endmacro %}
-
 {# The browser labels its own file control in the browser's language, so that control is transparent. #}
 {% macro file(form, name, label, accept, multiple=false, hint="") -%}
 {% call field(form, name, label, hint) %}

@@ -38,18 +38,20 @@
         </div>
         {{ fields::textarea(form, "developerNote", "Описание от застройщика", rows=4) }}
       </section>
-      {% include "back_office/properties/flats.html" %}
       <section class="card stack">
-        {{ editor::section_heading("Фотографии", "Первая становится обложкой в каталоге.") }}
-        {{ editor::photos_field(form, "Добавить фото", crate::catalog::MAX_PHOTO_COUNT) }}
+        <h2>Расположение</h2>
+        {{ fields::text(form, "address", "Адрес") }}
+        <div class="field-grid">
+          {{ fields::select(form, "regionCode", "Регион", regions, placeholder="Не выбран") }}
+          {{ fields::text(form, "coordinates", "Координаты", hint="Скопируйте широту и долготу из карт") }}
+        </div>
       </section>
+      {% include "back_office/properties/flats.html" %}
     </div>
     <div class="stack">
       <section class="card stack">
-        <h2>Расположение</h2>
-        {{ fields::select(form, "regionCode", "Регион", regions, placeholder="Не выбран") }}
-        {{ fields::text(form, "address", "Адрес") }}
-        {{ fields::text(form, "coordinates", "Координаты", hint="Вставьте из карт широту и долготу, например 55.7558, 37.6173") }}
+        {{ editor::section_heading("Фотографии", "Первая становится обложкой в каталоге.") }}
+        {{ editor::photos_field(form, "Добавить фото", crate::catalog::MAX_PHOTO_COUNT) }}
       </section>
       <section class="card stack">
         <h2>Выгода от ассоциации</h2>
@@ -62,7 +64,7 @@
     </div>
   </div>
   {#- Enter presses the first button, so that one never publishes. #}
-  <div class="form-actions action-bar">
+  <div class="action-bar">
     {% if status == PropertyStatus::Published %}
       <button class="button button-primary">Сохранить</button>
       {{ ui::dialog_button("withdraw", "Снять с публикации", class="button-danger") }}

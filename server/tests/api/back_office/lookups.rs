@@ -99,9 +99,9 @@ async fn searches_by_the_start_of_a_number_and_by_kind() {
     server.import_content(json!({ "lookups": lookups })).await;
 
     for (query, expected) in [
-        ("q=№ 2611/ 00", &["2611-0001", "26110002"][..]),
+        ("q=№ 2611/ 00", &["2611-0001", "2611 0002"][..]),
         ("q=ав", &["AB-261100"]),
-        ("q=2611&kind=certificate", &["26110002"]),
+        ("q=2611&kind=certificate", &["2611 0002"]),
     ] {
         let page = specialist
             .get_page(&format!("/back-office/lookups?{query}"))

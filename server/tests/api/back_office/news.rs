@@ -120,3 +120,27 @@ async fn removes_the_image() {
         Value::Null
     );
 }
+
+#[tokio::test]
+async fn text_typed_for_a_deleted_item_becomes_a_draft() {
+    let server = TestServer::start().await;
+    let specialist = server.sign_in_specialist().await;
+    server
+        .import_content(json!({ "news": [create_news_item(json!({}))] }))
+        .await;
+    let form = EditorForm::open(&specialist, "/back-office/news/steps/edit").await;
+    specialist
+        .post_form("/back-office/news/steps/delete", &[])
+        .await;
+
+    let response = form
+        .fill_in(&[("title", "Девять шагов")])
+        .submit(&specialist)
+        .await;
+
+    let page = specialist.follow_redirect(&response).await;
+    assert_eq!(
+        select_texts(&page, ".row-link,.badge"),
+        ["Девять шагов", "Черновик"]
+    );
+}
