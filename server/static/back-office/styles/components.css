@@ -173,6 +173,17 @@
   animation: fade-out 0.3s 6s forwards;
 }
 
+/* On a narrow screen the toast lies over the navy top bar. */
+@media (max-width: 900px) {
+  .toast {
+    top: 8px;
+    width: calc(100vw - 16px);
+    max-width: none;
+    background: var(--on-brand);
+    color: var(--brand-navy);
+  }
+}
+
 @keyframes fade-out {
   to {
     visibility: hidden;
