@@ -25,8 +25,10 @@ export async function emulatePhone(
   session: CDPSession,
   variant: Variant,
 ): Promise<void> {
-  await page.setViewportSize(variant.viewport);
   await page.emulateMedia({ colorScheme: variant.colorScheme });
+  // The app can miss the scheme's change event when it renders for a new size in the same frame.
+  await page.evaluate('new Promise(requestAnimationFrame)');
+  await page.setViewportSize(variant.viewport);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
 }
 
