@@ -39,7 +39,7 @@ body,
   background: var(--surface);
   color: var(--onSurface);
   box-shadow:
-    0 0 0 1px var(--outline),
+    0 0 0 1px rgb(160 160 160 / 40%),
     0 2px 6px rgb(0 0 0 / 25%);
 }
 

@@ -47,6 +47,14 @@ describe('pins', () => {
     expect(await findPin()).toBeSelected();
   });
 
+  test('the camera centers on a tapped pin', async () => {
+    const map = await openMap();
+
+    await userEvent.press(await findPin());
+
+    await waitFor(() => expect(map.getCamera().center).toEqual({ lat: 45.1, lon: 39 }));
+  });
+
   test('a tap on pins that share coordinates offers each property', async () => {
     await openMap({}, 'RU-MOW');
 

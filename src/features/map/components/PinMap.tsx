@@ -77,12 +77,21 @@ function ThemedPinMap({
     if (isReady) showOverview();
   }, [isReady, overviewKey]);
 
+  // A selection opens a card, which changes `bottomInset` and could cover the pin.
+  const selectedPin = pins.find(({ id }) => id === selectedPinIds[0]);
+  const showSelectedPin = useEffectEvent(() => {
+    if (selectedPin === undefined || viewport === null) return;
+    moveCamera({ center: { lat: selectedPin.lat, lon: selectedPin.lon }, zoom: viewport.zoom });
+  });
+  useEffect(() => {
+    if (isReady) showSelectedPin();
+  }, [isReady, selectedPin?.id, bottomInset]);
+
   function handleMarkerPress(markerId: string): void {
     const group = groups.find(({ id }) => id === markerId);
-    if (group === undefined || viewport === null) return;
+    if (group === undefined) return;
     playSelectionHaptic();
     if (hasSharedPosition(group)) {
-      moveCamera({ center: { lat: group.lat, lon: group.lon }, zoom: viewport.zoom });
       onSelectPins(group.pins.map((pin) => pin.id));
     } else {
       moveCamera({ bounds: calculateBounds(group.pins) });
