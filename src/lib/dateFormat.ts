@@ -33,17 +33,17 @@ function capitalizeText(text: string): string {
 
 /** «28 декабря 2026» */
 export function formatFullDate(value: DateValue): string {
-  return formatPattern(value, 'd MMMM yyyy');
+  return formatPattern(value, 'd\u00A0MMMM yyyy');
 }
 
 /** «7 января», or «28 декабря 2026» outside the current year. */
 export function formatDate(value: DateValue, today: CalendarDate): string {
-  return isCurrentYear(value, today) ? formatPattern(value, 'd MMMM') : formatFullDate(value);
+  return isCurrentYear(value, today) ? formatPattern(value, 'd\u00A0MMMM') : formatFullDate(value);
 }
 
 /** «5 янв.», or «29 дек. 2026» outside the current year. */
 export function formatShortDate(value: DateValue, today: CalendarDate): string {
-  return formatPattern(value, isCurrentYear(value, today) ? 'd MMM' : 'd MMM yyyy');
+  return formatPattern(value, isCurrentYear(value, today) ? 'd\u00A0MMM' : 'd\u00A0MMM yyyy');
 }
 
 /** «09:20» */

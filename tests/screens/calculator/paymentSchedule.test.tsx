@@ -18,7 +18,7 @@ test('the last year expands to the payment that repays the loan', async () => {
   await pressButton(/Погашен/);
 
   expect(
-    screen.getByLabelText(/^\S+: в счёт долга 33 982 ₽, проценты 283 ₽, остаток 0 ₽$/),
+    screen.getByLabelText(/^(?!Итого).+: в счёт долга 33 982 ₽, проценты 283 ₽, остаток 0 ₽$/),
   ).toBeOnTheScreen();
 });
 

@@ -107,7 +107,7 @@ test("shared text holds the figures and none of the user's dates", async () => {
   await pressButton('Поделиться расчётом');
 
   expect(share.mock.lastCall[0].message.replaceAll('\u00A0', ' ').split('\n')).toEqual([
-    `Расчёт военной ипотеки на ${formatFullDate(getToday())} года`,
+    `Расчёт военной ипотеки на ${formatFullDate(getToday()).replace('\u00A0', ' ')} года`,
     'Банк «Маяк» · 10%',
     '',
     'Стоимость жилья: 6 000 000 ₽',

@@ -26,7 +26,7 @@ export function DateFields({ form }: { form: CalculatorForm }): ReactNode {
   const entryDateRef = useRef<TextInput>(null);
   const [focusedName, setFocusedName] = useState<DateName | null>(null);
   const isRow = width / fontScale >= MIN_WIDTH_FOR_ROW;
-  const isLabelShort = isRow && width / fontScale < MIN_WIDTH_FOR_FULL_LABEL;
+  const isNarrow = isRow && width / fontScale < MIN_WIDTH_FOR_FULL_LABEL;
   const { birthDate } = form.input;
 
   function getFieldProps(name: DateName): TextFieldProps {
@@ -42,6 +42,7 @@ export function DateFields({ form }: { form: CalculatorForm }): ReactNode {
       onChangeText: (text) => form.updateForm({ [name]: text }),
       onFocus: () => setFocusedName(name),
       onBlur: () => setFocusedName(null),
+      ...(isNarrow && { placeholder: t('calculator.form.narrowDatePlaceholder') }),
     };
   }
 
@@ -58,7 +59,7 @@ export function DateFields({ form }: { form: CalculatorForm }): ReactNode {
       />
       <DateField
         {...getFieldProps('entryDate')}
-        {...(isLabelShort && { label: t('calculator.form.entryDateShort') })}
+        {...(isNarrow && { label: t('calculator.form.entryDateShort') })}
         ref={entryDateRef}
         minimumDate={birthDate === null ? undefined : addCalendarYears(birthDate, MIN_AGE_YEARS)}
         maximumDate={today}

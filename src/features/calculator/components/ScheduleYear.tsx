@@ -7,10 +7,10 @@ import { Divider, Icon, Text, type TextProps } from '@/ui';
 import type { Payment, PaymentYear } from '../paymentSchedule';
 
 const COLUMN_CLASS_NAMES = [
-  'w-[19%]',
+  'w-[17%]',
   'w-[26%] text-right',
-  'w-[27%] text-right',
-  'w-[28%] text-right',
+  'w-[26%] text-right',
+  'w-[31%] text-right',
 ];
 
 function TableCells({ cells, ...textProps }: TextProps & { cells: string[] }): ReactNode {
