@@ -64,6 +64,8 @@ export async function createPhone(server: { url: string }, overrides: Partial<Se
     /** Opens the real route tree at `initialUrl`, killing the app first if it runs. */
     async launchApp(initialUrl = '/') {
       killApp();
+      // The app runs on real timers and sockets, so it also updates outside act().
+      globalThis.IS_REACT_ACT_ENVIRONMENT = false;
       AppState.currentState = 'active';
       const launchedApp = renderRouter('./app', { initialUrl, wrapper: Wrapper });
       app = launchedApp;
