@@ -1,4 +1,13 @@
-import { createPhone, createRealServer, fireEvent, screen, userEvent, waitFor } from '../support';
+import {
+  createPhone,
+  createRealServer,
+  fireEvent,
+  pressButton,
+  pressControl,
+  screen,
+  userEvent,
+  waitFor,
+} from '../support';
 import { profileRecord } from '@/features/profile';
 import {
   birchGrove,
@@ -6,7 +15,6 @@ import {
   expectCards,
   lindenPark,
   participantProfile,
-  pressControl,
   riverTower,
 } from '../support/catalog';
 
@@ -17,7 +25,7 @@ async function createConnectedPhone() {
 
 async function selectRegion(name) {
   await screen.findByText('3 новостройки');
-  await pressControl('button', 'Регион: Все регионы');
+  await pressButton('Регион: Все регионы');
   await pressControl('radio', name);
 }
 
@@ -40,10 +48,10 @@ test('check 2: filters without a result show the empty message, and Reset restor
   await phone.launchApp();
 
   await selectRegion('Москва');
-  await pressControl('button', 'Эконом');
+  await pressButton('Эконом');
   expect(await screen.findByText('Нет подходящих новостроек')).toBeOnTheScreen();
 
-  await pressControl('button', 'Сбросить');
+  await pressButton('Сбросить');
   await expectCards([birchGrove, lindenPark, riverTower]);
 });
 
@@ -51,16 +59,16 @@ test('check 3: Calculate on a property prefills the price', async () => {
   const phone = await createConnectedPhone();
   await phone.launchApp();
 
-  await pressControl('button', /^ЖК «Липовый парк»/);
-  await pressControl('button', 'Рассчитать');
+  await pressButton(/^ЖК «Липовый парк»/);
+  await pressButton('Рассчитать');
 
   expect(await screen.findByLabelText('Стоимость жилья')).toHaveDisplayValue('4 850 000');
 });
 
 describe("a card's own funds equal the calculator's for the same flat", () => {
   async function expectOwnFunds(amount) {
-    await pressControl('button', new RegExp(`^ЖК «Липовый парк».*Доплата от ${amount}$`));
-    await pressControl('button', 'Рассчитать');
+    await pressButton(new RegExp(`^ЖК «Липовый парк».*Доплата от ${amount}$`));
+    await pressButton('Рассчитать');
     expect(await screen.findByLabelText(`Собственные средства: ${amount}`)).toBeOnTheScreen();
   }
 
@@ -77,12 +85,8 @@ describe("a card's own funds equal the calculator's for the same flat", () => {
     const phone = await createConnectedPhone();
     phone.writeRecord(profileRecord, participantProfile);
     await phone.launchApp('/calculator');
-    await pressControl('button', /^Уточнить расчёт/);
-    fireEvent(
-      screen.getByRole('switch', { name: 'Это повторная покупка по НИС' }),
-      'valueChange',
-      true,
-    );
+    await pressButton(/^Уточнить расчёт/);
+    fireEvent(screen.getByLabelText('Это повторная покупка по НИС'), 'valueChange', true);
     await userEvent.type(screen.getByLabelText('Точная сумма накоплений'), '1200000');
     await waitFor(() => expect(phone.readRecord(profileRecord).knownSavingsRub).toBe(1_200_000));
 

@@ -5,7 +5,6 @@ import {
   createFakeServer,
   createPhone,
   screen,
-  userEvent,
   waitFor,
 } from '.';
 import { profileRecord } from '@/features/profile';
@@ -54,10 +53,6 @@ export const participantProfile = {
 export async function createCatalogPhone(data = {}) {
   const server = await createFakeServer({ ...catalogContent, ...data });
   return { server, phone: await createPhone(server) };
-}
-
-export async function pressControl(role: 'button' | 'radio' | 'tab', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 /** Waits until the cards on the screen are exactly those of `properties`, in any order. */

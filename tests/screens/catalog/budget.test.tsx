@@ -1,4 +1,4 @@
-import { screen, userEvent } from '../../support';
+import { pressButton, screen, userEvent } from '../../support';
 import { profileRecord } from '@/features/profile';
 import {
   birchGrove,
@@ -6,7 +6,6 @@ import {
   expectCards,
   lindenPark,
   participantProfile,
-  pressControl,
   riverTower,
 } from '../../support/catalog';
 
@@ -18,7 +17,7 @@ async function launchAsParticipant(initialUrl = '/') {
 }
 
 async function enterOwnFunds(text) {
-  await pressControl('button', 'Бюджет');
+  await pressButton('Бюджет');
   await userEvent.paste(screen.getByLabelText('Собственные средства'), text);
 }
 
@@ -26,7 +25,7 @@ test('without dates, one prompt leads to the profile', async () => {
   const { phone } = await createCatalogPhone();
   await phone.launchApp();
 
-  await pressControl('button', 'Сколько придётся доплатить?');
+  await pressButton('Сколько придётся доплатить?');
 
   expect(screen).toHavePathname('/profile');
 });
@@ -42,7 +41,7 @@ test('the budget includes a property that needs exactly the entered own funds', 
   await launchAsParticipant();
 
   await enterOwnFunds('656 803 ₽');
-  await pressControl('button', 'Показать новостройки');
+  await pressButton('Показать новостройки');
 
   await expectCards([birchGrove, lindenPark]);
 });
@@ -51,7 +50,7 @@ test('the budget excludes a property that needs one ruble more', async () => {
   await launchAsParticipant();
 
   await enterOwnFunds('656802');
-  await pressControl('button', 'Показать новостройки');
+  await pressButton('Показать новостройки');
 
   await expectCards([birchGrove]);
 });
@@ -74,8 +73,8 @@ test('a link with zero own funds shows the properties that need none', async () 
 test('the budget can be turned off', async () => {
   await launchAsParticipant('/?ownFundsRub=0');
 
-  await pressControl('button', 'Бюджет: до 4 193 197 ₽');
-  await pressControl('button', 'Не учитывать бюджет');
+  await pressButton('Бюджет: до 4 193 197 ₽');
+  await pressButton('Не учитывать бюджет');
 
   await expectCards([birchGrove, lindenPark, riverTower]);
 });
@@ -84,8 +83,8 @@ test('without dates, the budget sheet asks for them', async () => {
   const { phone } = await createCatalogPhone();
   await phone.launchApp();
 
-  await pressControl('button', 'Бюджет');
-  await pressControl('button', 'Указать даты');
+  await pressButton('Бюджет');
+  await pressButton('Указать даты');
 
   expect(screen).toHavePathname('/profile');
 });
@@ -95,8 +94,8 @@ test('without offers, the budget sheet leads to the calculator', async () => {
   phone.writeRecord(profileRecord, participantProfile);
   await phone.launchApp();
 
-  await pressControl('button', 'Бюджет');
-  await pressControl('button', 'Открыть калькулятор');
+  await pressButton('Бюджет');
+  await pressButton('Открыть калькулятор');
 
   expect(screen).toHavePathname('/calculator');
 });

@@ -1,12 +1,6 @@
-import { screen } from '../../support';
+import { pressButton, screen } from '../../support';
 import { favoritesRecord } from '@/features/catalog/favorites';
-import {
-  createCatalogPhone,
-  expectCards,
-  lindenPark,
-  pressControl,
-  riverTower,
-} from '../../support/catalog';
+import { createCatalogPhone, expectCards, lindenPark, riverTower } from '../../support/catalog';
 
 const favorite = {
   id: lindenPark.id,
@@ -25,7 +19,7 @@ test('the empty list leads to the catalog', async () => {
   const { phone } = await createCatalogPhone();
   await phone.launchApp('/favorites');
 
-  await pressControl('button', 'Открыть каталог');
+  await pressButton('Открыть каталог');
 
   expect(screen).toHavePathname('/');
 });
@@ -33,7 +27,7 @@ test('the empty list leads to the catalog', async () => {
 test('a favorite survives a relaunch', async () => {
   const { phone } = await createCatalogPhone();
   await phone.launchApp();
-  await pressControl('button', 'В избранное: ЖК «Липовый парк»');
+  await pressButton('В избранное: ЖК «Липовый парк»');
 
   await phone.launchApp('/favorites');
 
@@ -65,7 +59,7 @@ test('a property that has left the catalog can be removed', async () => {
   const phone = await createPhoneWithFavorite([riverTower]);
   await phone.launchApp('/favorites');
 
-  await pressControl('button', 'Убрать из избранного: ЖК «Липовый парк»');
+  await pressButton('Убрать из избранного: ЖК «Липовый парк»');
 
   expect(screen.getByText('В избранном пока пусто')).toBeOnTheScreen();
 });

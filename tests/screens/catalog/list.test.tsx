@@ -1,4 +1,4 @@
-import { act, faults, screen, userEvent, within } from '../../support';
+import { act, faults, pressButton, pressControl, screen, userEvent, within } from '../../support';
 import { RefreshControl } from 'react-native';
 import { profileRecord } from '@/features/profile';
 import {
@@ -6,7 +6,6 @@ import {
   createCatalogPhone,
   expectCards,
   lindenPark,
-  pressControl,
   riverTower,
 } from '../../support/catalog';
 
@@ -52,7 +51,7 @@ test('Retry loads the catalog after a server error', async () => {
   await screen.findByText('Сервис временно недоступен');
 
   server.clearFaults();
-  await pressControl('button', 'Повторить');
+  await pressButton('Повторить');
 
   expect(await screen.findByText('Южный квартал · Москва')).toBeOnTheScreen();
 });
@@ -99,8 +98,8 @@ test('category chips combine', async () => {
   const { phone } = await createCatalogPhone();
   await phone.launchApp();
 
-  await pressControl('button', 'Эконом');
-  await pressControl('button', 'Бизнес');
+  await pressButton('Эконом');
+  await pressButton('Бизнес');
 
   await expectCards([lindenPark, riverTower]);
 });
@@ -109,7 +108,7 @@ test('the sort sheet reorders the cards', async () => {
   const { phone } = await createCatalogPhone();
   await phone.launchApp();
 
-  await pressControl('button', 'Сортировка: Сначала дешевле');
+  await pressButton('Сортировка: Сначала дешевле');
   await pressControl('radio', 'Сначала дороже');
   // FlashList moves recycled cells without reordering the tree, so mount it again.
   await pressControl('radio', 'Карта');
@@ -124,7 +123,7 @@ test('the region sheet counts the properties of each region', async () => {
   await phone.launchApp();
   await screen.findByText('3 новостройки');
 
-  await pressControl('button', 'Регион: Все регионы');
+  await pressButton('Регион: Все регионы');
 
   const row = await screen.findByRole('radio', { name: 'Краснодарский край' });
   expect(within(row).getByText('2')).toBeOnTheScreen();
@@ -133,7 +132,7 @@ test('the region sheet counts the properties of each region', async () => {
 test('the region sheet says when its search finds nothing', async () => {
   const { phone } = await createCatalogPhone();
   await phone.launchApp();
-  await pressControl('button', 'Регион: Все регионы');
+  await pressButton('Регион: Все регионы');
 
   await userEvent.paste(screen.getByRole('searchbox', { name: 'Найти регион' }), 'Атлантида');
 
@@ -151,9 +150,9 @@ test("the profile's region is preselected", async () => {
 test('the filters survive a visit to the calculator through a property', async () => {
   const { phone } = await createCatalogPhone();
   await phone.launchApp();
-  await pressControl('button', 'Эконом');
-  await pressControl('button', /^ЖК «Липовый парк»/);
-  await pressControl('button', 'Рассчитать');
+  await pressButton('Эконом');
+  await pressButton(/^ЖК «Липовый парк»/);
+  await pressButton('Рассчитать');
 
   await pressControl('tab', 'Каталог');
 

@@ -1,10 +1,9 @@
-import { screen } from '../../support';
+import { pressButton, pressControl, screen } from '../../support';
 import {
   birchGrove,
   createCatalogPhone,
   expectCards,
   lindenPark,
-  pressControl,
   riverTower,
 } from '../../support/catalog';
 
@@ -19,8 +18,8 @@ async function openMap(data = {}) {
 test('a pin shows a mini card that opens the property', async () => {
   await openMap();
 
-  await pressControl('button', LINDEN_PARK_PIN);
-  await pressControl('button', /−3% и кешбэк 50 000 ₽/);
+  await pressButton(LINDEN_PARK_PIN);
+  await pressButton(/−3% и кешбэк 50 000 ₽/);
 
   expect(screen).toHavePathname('/property/lipovy-park');
 });
@@ -28,17 +27,17 @@ test('a pin shows a mini card that opens the property', async () => {
 test('properties that share coordinates are listed together', async () => {
   await openMap({ properties: [lindenPark, { ...birchGrove, lat: lindenPark.lat }, riverTower] });
 
-  await pressControl('button', /^2 новостройки/);
+  await pressButton(/^2 новостройки/);
 
   await expectCards([lindenPark, birchGrove]);
 });
 
 test('the mini card closes when a filter excludes its property', async () => {
   await openMap();
-  await pressControl('button', LINDEN_PARK_PIN);
+  await pressButton(LINDEN_PARK_PIN);
   await expectCards([lindenPark]);
 
-  await pressControl('button', 'Бизнес');
+  await pressButton('Бизнес');
 
   await expectCards([]);
 });
@@ -46,7 +45,7 @@ test('the mini card closes when a filter excludes its property', async () => {
 test('a filter set on the map applies to the list', async () => {
   await openMap();
 
-  await pressControl('button', 'Бизнес');
+  await pressButton('Бизнес');
   await pressControl('radio', 'Список');
 
   await expectCards([riverTower]);
@@ -54,9 +53,9 @@ test('a filter set on the map applies to the list', async () => {
 
 test('Reset restores the pins when nothing matches', async () => {
   await openMap({ properties: [lindenPark] });
-  await pressControl('button', 'Бизнес');
+  await pressButton('Бизнес');
 
-  await pressControl('button', 'Сбросить');
+  await pressButton('Сбросить');
 
   expect(await screen.findByRole('button', { name: LINDEN_PARK_PIN })).toBeOnTheScreen();
 });

@@ -1,10 +1,9 @@
-import { faults, registerCleanup, screen, waitFor } from '../../support';
+import { faults, pressButton, pressControl, registerCleanup, screen, waitFor } from '../../support';
 import {
   birchGrove,
   createCatalogPhone,
   expectCards,
   lindenPark,
-  pressControl,
   riverTower,
 } from '../../support/catalog';
 
@@ -65,7 +64,7 @@ test('the region filter works offline', async () => {
   phone.goOffline();
   await phone.launchApp();
 
-  await pressControl('button', 'Регион: Все регионы');
+  await pressButton('Регион: Все регионы');
   await pressControl('radio', 'Москва');
 
   await expectCards([riverTower]);

@@ -1,11 +1,10 @@
-import { screen } from '../../support';
+import { pressButton, pressControl, screen } from '../../support';
 import { Linking, Platform, Share } from 'react-native';
 import { profileRecord } from '@/features/profile';
 import {
   createCatalogPhone,
   lindenPark,
   participantProfile,
-  pressControl,
   riverTower,
 } from '../../support/catalog';
 
@@ -69,7 +68,7 @@ test("Calculate passes the selected flat's listed price", async () => {
   await openProperty();
 
   await pressControl('radio', /^1-комнатная/);
-  await pressControl('button', 'Рассчитать');
+  await pressButton('Рассчитать');
 
   expect(await screen.findByLabelText('Стоимость жилья')).toHaveDisplayValue('6 120 000');
 });
@@ -77,7 +76,7 @@ test("Calculate passes the selected flat's listed price", async () => {
 test('Calculate passes the lowest price of a property without flats', async () => {
   await openProperty({ flats: [] });
 
-  await pressControl('button', 'Рассчитать');
+  await pressButton('Рассчитать');
 
   expect(await screen.findByLabelText('Стоимость жилья')).toHaveDisplayValue('4 850 000');
 });
@@ -87,7 +86,7 @@ test('a long list of flats is filtered by type', async () => {
     flats: [...buildFlats('Студия', 8, 4_850_000), ...buildFlats('2-комнатная', 2, 8_000_000)],
   });
 
-  await pressControl('button', '2-комнатная');
+  await pressButton('2-комнатная');
 
   expect(screen.getAllByRole('radio')).toHaveLength(2);
 });
@@ -95,7 +94,7 @@ test('a long list of flats is filtered by type', async () => {
 test('a long list of flats shows more on request', async () => {
   await openProperty({ flats: buildFlats('Студия', 8, 4_850_000) });
 
-  await pressControl('button', 'Показать ещё 2');
+  await pressButton('Показать ещё 2');
 
   expect(screen.getAllByRole('radio')).toHaveLength(8);
 });
@@ -103,7 +102,7 @@ test('a long list of flats shows more on request', async () => {
 test('Request help opens the form with the property attached', async () => {
   await openProperty();
 
-  await pressControl('button', 'Получить помощь');
+  await pressButton('Получить помощь');
 
   expect(screen).toHavePathname('/help-requests/new');
   expect(await screen.findByText('ЖК «Липовый парк»')).toBeOnTheScreen();
@@ -112,8 +111,8 @@ test('Request help opens the form with the property attached', async () => {
 test('a photo opens full screen and closes', async () => {
   await openProperty({ photos: ['/photos/first', '/photos/second'] });
 
-  await pressControl('button', 'Открыть фото 1 из 2');
-  await pressControl('button', 'Закрыть');
+  await pressButton('Открыть фото 1 из 2');
+  await pressButton('Закрыть');
 
   expect(screen.queryByRole('button', { name: 'Закрыть' })).toBeNull();
 });
@@ -121,7 +120,7 @@ test('a photo opens full screen and closes', async () => {
 test('Open in maps passes the coordinates to the maps app', async () => {
   await openProperty({ name: 'Sky (2)' });
 
-  await pressControl('button', 'Открыть в картах');
+  await pressButton('Открыть в картах');
 
   expect(Linking.openURL).toHaveBeenLastCalledWith(
     Platform.select({
@@ -135,7 +134,7 @@ test('Open in maps uses the browser on a phone without a maps app', async () => 
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No handler'));
   await openProperty();
 
-  await pressControl('button', 'Открыть в картах');
+  await pressButton('Открыть в картах');
 
   expect(Linking.openURL).toHaveBeenLastCalledWith('https://yandex.ru/maps/?pt=39.01,45.06&z=16');
 });
@@ -144,7 +143,7 @@ test('Share sends the name, price, address and a link', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await openProperty();
 
-  await pressControl('button', 'Поделиться');
+  await pressButton('Поделиться');
 
   expect(share).toHaveBeenCalledWith({
     message: expect.stringMatching(
@@ -156,7 +155,7 @@ test('Share sends the name, price, address and a link', async () => {
 test('Back leads to the catalog after a deep link', async () => {
   await openProperty();
 
-  await pressControl('button', 'Назад');
+  await pressButton('Назад');
 
   expect(screen).toHavePathname('/');
 });

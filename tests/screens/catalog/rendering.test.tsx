@@ -1,4 +1,4 @@
-import { screen, userEvent } from '../../support';
+import { pressButton, screen, userEvent } from '../../support';
 import { CoverPhoto } from '@/features/catalog/components/CoverPhoto';
 import { profileRecord } from '@/features/profile';
 import {
@@ -7,7 +7,6 @@ import {
   expectCards,
   lindenPark,
   participantProfile,
-  pressControl,
 } from '../../support/catalog';
 
 // CoverPhoto is not memoized, so it renders exactly when its card does.
@@ -31,7 +30,7 @@ test('typing re-renders no card', async () => {
 });
 
 test('adding a favorite re-renders no card', async () => {
-  await pressControl('button', 'В избранное: ЖК «Липовый парк»');
+  await pressButton('В избранное: ЖК «Липовый парк»');
 
   expect(CoverPhoto).toHaveBeenCalledTimes(0);
 });

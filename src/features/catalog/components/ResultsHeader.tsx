@@ -15,7 +15,7 @@ export function ResultsHeader({ propertyCount, sortOrder, onSort }: ResultsHeade
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const sortLabel = t(`catalog.sort.${sortOrder}`);
   return (
-    <View className="flex-row items-center justify-between gap-3">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-1">
       <Text variant="label" tone="onSurfaceVariant" accessibilityLiveRegion="polite">
         {t('catalog.propertyCount', { count: propertyCount })}
       </Text>
@@ -24,7 +24,6 @@ export function ResultsHeader({ propertyCount, sortOrder, onSort }: ResultsHeade
         label={sortLabel}
         accessibilityLabel={t('catalog.sort.button', { order: sortLabel })}
         onPress={() => setIsSheetOpen(true)}
-        className="shrink"
       />
       <OptionSheet
         visible={isSheetOpen}
