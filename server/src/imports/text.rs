@@ -7,7 +7,7 @@ use unicode_normalization::UnicodeNormalization;
 
 use super::Rejection;
 
-/// Detection is two orders of magnitude slower than decoding, so it reads only a prefix.
+/// Detection is far slower than decoding, so it reads only a prefix.
 const DETECTION_PREFIX_BYTES: usize = 64 * 1024;
 
 pub fn decode_text(bytes: &[u8]) -> Result<Cow<'_, str>, Rejection> {

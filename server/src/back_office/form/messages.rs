@@ -53,7 +53,8 @@ pub fn describe_cell_error(error: &CellError) -> String {
         CellError::AmbiguousDate => "Непонятно, где день, а где месяц. Введите ДД.ММ.ГГГГ",
         CellError::FutureDate => "Эта дата ещё не наступила",
         CellError::RoundedNumber => {
-            "Excel округлил номер до 15 цифр. Задайте столбцу текстовый формат и введите номер заново"
+            "Excel округлил номер до 15 цифр. Задайте столбцу текстовый формат, введите номер заново \
+             и сохраните файл как XLSX"
         }
         CellError::UnknownOption(labels) => &format!("Допустимые значения: {}", labels.join(", ")),
         CellError::ConflictingRow { other_row_number } => {

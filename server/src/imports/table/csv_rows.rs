@@ -49,7 +49,7 @@ impl CsvRows<'_> {
         self.row_number += gap.len() - gap.matches("\r\n").count();
         self.previous_record_end += source.len();
 
-        if cells.len() > MAX_COLUMN_COUNT && cells.iter().skip(MAX_COLUMN_COUNT).any(is_filled) {
+        if cells.iter().skip(MAX_COLUMN_COUNT).any(is_filled) {
             return Err(Rejection::TooManyColumns);
         }
         // The reader silently takes the rows after an unclosed quote as part of that cell.

@@ -8,6 +8,7 @@ use crate::imports::text::{normalize_line, to_match_key};
 
 /// The header may follow a title or export details, within this many non-empty rows.
 const HEADER_SEARCH_ROW_COUNT: usize = 30;
+const MAX_TITLE_BYTES: usize = 200;
 
 /// Units that do not change a column's meaning. «Срок (лет)» must not match «Срок (мес.)».
 const IGNORED_UNITS: [&str; 5] = ["руб", "рублей", "мес", "месяцев", "годовых"];
@@ -26,15 +27,19 @@ pub struct Column {
 }
 
 impl Column {
-    fn matches_title(&self, title: &str) -> bool {
-        let key = to_title_key(title);
+    fn has_title_key(&self, key: &str) -> bool {
         let mut titles = self.aliases.iter().chain([&self.title, &self.field]);
         titles.any(|title| to_title_key(title) == key)
     }
 }
 
+/// In a file of the wrong kind, one cell can be the whole file.
+fn truncate_title(title: &str) -> &str {
+    &title[..title.floor_char_boundary(MAX_TITLE_BYTES)]
+}
+
 fn to_title_key(title: &str) -> String {
-    normalize_line(title)
+    normalize_line(truncate_title(title))
         .split([' ', ',', '('])
         .map(to_match_key)
         .filter(|word| !IGNORED_UNITS.contains(&word.as_str()))
@@ -80,9 +85,10 @@ impl Header {
         };
         let titles = cells.iter().map(str::trim).enumerate();
         for (index, title) in titles.filter(|(_, title)| !title.is_empty()) {
-            match columns.iter().find(|column| column.matches_title(title)) {
+            let key = to_title_key(title);
+            match columns.iter().find(|column| column.has_title_key(&key)) {
                 Some(column) => header.cell_indexes.push((column.title, index)),
-                None => header.unknown_titles.push(title.to_owned()),
+                None => header.unknown_titles.push(truncate_title(title).to_owned()),
             }
         }
         header

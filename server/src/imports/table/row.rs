@@ -3,7 +3,7 @@
 use super::header::Header;
 use super::{Column, SheetRow};
 use crate::imports::{CellError, RowErrors};
-use crate::validation::{FieldErrorCode, Valid, Validate, is_dash, is_invisible};
+use crate::validation::{FieldErrorCode, FieldErrors, Valid, Validate, is_dash, is_invisible};
 
 /// Methods that return `None` have recorded the cause, so one pass reports every invalid cell.
 pub struct Row<'a> {
@@ -61,7 +61,7 @@ impl<'a> Row<'a> {
 
     /// Validates `input` and records each field error under the column that holds the field.
     pub fn validate<T: Validate>(&mut self, input: T, columns: &[Column]) -> Option<Valid<T>> {
-        let record_errors = |errors: crate::validation::FieldErrors| {
+        let record_errors = |errors: FieldErrors| {
             for (field, code) in errors.iter() {
                 let column = columns.iter().find(|column| column.field == field);
                 self.add_error(column.unwrap_or(&columns[0]), code.into());

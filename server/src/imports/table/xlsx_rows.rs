@@ -10,7 +10,7 @@ use super::{MAX_COLUMN_COUNT, SheetRow};
 use crate::imports::Rejection;
 
 /// Limits the decompressed size of the parts that calamine loads whole, such as shared strings.
-pub const MAX_SHARED_PART_BYTES: u64 = 300 * 1024 * 1024;
+const MAX_SHARED_PART_BYTES: u64 = 300 * 1024 * 1024;
 
 /// Spreadsheet programs keep 15 significant digits of a number.
 const SMALLEST_ROUNDED_NUMBER: f64 = 1e15;
