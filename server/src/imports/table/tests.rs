@@ -178,6 +178,18 @@ fn rejects_a_truncated_workbook() {
 }
 
 #[test]
+fn rejects_a_workbook_that_declares_a_part_of_1_gb() {
+    let mut bytes = create_template(&[BANK, RATE], TemplateFormat::Xlsx).unwrap();
+    let directory_entry_offset = bytes
+        .windows(4)
+        .position(|window| window == b"PK\x01\x02")
+        .unwrap();
+    let size_offset = directory_entry_offset + 24;
+    bytes[size_offset..size_offset + 4].copy_from_slice(&(1_u32 << 30).to_le_bytes());
+    assert_eq!(get_rejection(bytes), Rejection::WorkbookTooLarge);
+}
+
+#[test]
 fn templates_have_the_header_and_no_records() {
     for format in [TemplateFormat::Xlsx, TemplateFormat::Csv] {
         let bytes = create_template(&[BANK, RATE, TERM], format).unwrap();

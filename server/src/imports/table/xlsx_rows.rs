@@ -1,16 +1,17 @@
 //! Rows of an XLSX sheet, streamed, with each cell as the text that a CSV export would hold.
 
-use std::io::{self, Cursor, Read};
+use std::io::Cursor;
 
 use calamine::{DataRef, DataType, Reader, SheetType, SheetVisible, Xlsx, XlsxCellReader};
 use csv::StringRecord;
 use zip::ZipArchive;
+use zip::result::ZipResult;
 
 use super::{MAX_COLUMN_COUNT, SheetRow};
 use crate::imports::Rejection;
 
-/// Limits the decompressed size of the parts that calamine loads whole, such as shared strings.
-const MAX_SHARED_PART_BYTES: u64 = 300 * 1024 * 1024;
+/// A sheet of 1,000,000 statuses takes about 200 MB.
+const MAX_DECOMPRESSED_BYTES: u128 = 500 * 1024 * 1024;
 
 /// Spreadsheet programs keep 15 significant digits of a number.
 const SMALLEST_ROUNDED_NUMBER: f64 = 1e15;
@@ -19,8 +20,8 @@ pub struct Workbook<'a>(Xlsx<Cursor<&'a [u8]>>);
 
 impl<'a> Workbook<'a> {
     pub fn open(bytes: &'a [u8]) -> Result<Self, Rejection> {
-        let size_bytes = measure_shared_parts(bytes).map_err(|_| Rejection::UnreadableWorkbook)?;
-        if size_bytes > MAX_SHARED_PART_BYTES {
+        let size_bytes = get_decompressed_size(bytes).map_err(|_| Rejection::UnreadableWorkbook)?;
+        if size_bytes > MAX_DECOMPRESSED_BYTES {
             return Err(Rejection::WorkbookTooLarge);
         }
         let workbook = Xlsx::new(Cursor::new(bytes));
@@ -62,18 +63,12 @@ impl<'a> Workbook<'a> {
     }
 }
 
-/// Decompresses the parts, because the sizes that an archive declares can be wrong.
-fn measure_shared_parts(bytes: &[u8]) -> io::Result<u64> {
+/// The declared sizes can be trusted, because the ZIP reader fails on a part that exceeds its own.
+fn get_decompressed_size(bytes: &[u8]) -> ZipResult<u128> {
     let mut archive = ZipArchive::new(Cursor::new(bytes))?;
-    let mut size_bytes = 0;
-    for index in 0..archive.len() {
-        let part = archive.by_index(index)?;
-        if !part.name_raw().starts_with(b"xl/worksheets/") {
-            let mut part = part.take(MAX_SHARED_PART_BYTES + 1 - size_bytes);
-            size_bytes += io::copy(&mut part, &mut io::sink())?;
-        }
-    }
-    Ok(size_bytes)
+    (0..archive.len())
+        .map(|index| Ok(u128::from(archive.by_index_raw(index)?.size())))
+        .sum()
 }
 
 struct FilledCell {
