@@ -1,4 +1,4 @@
-//! Why an import is refused. `Display` is for the command line and logs; see also `russian`.
+//! Why an import is refused. `Display` is for the command line; the back office has Russian text.
 
 use std::fmt;
 

@@ -11,6 +11,7 @@ pub mod lookups;
 pub mod numbers;
 mod options;
 mod report;
+mod report_text;
 mod run;
 pub mod table;
 mod text;

@@ -1,7 +1,6 @@
 //! What an import adds, changes and skips. A preview and an applied import yield the same report.
 
 use std::collections::BTreeMap;
-use std::fmt;
 
 use crate::lookups::{LookupKind, LookupState};
 use crate::offers::BankOffer;
@@ -56,7 +55,7 @@ pub enum Subject {
     },
     BankOffer {
         offer: BankOffer,
-        previous_rate_pct: Option<f64>,
+        previous_offer: Option<BankOffer>,
     },
     SchemeParams {
         year: i32,
@@ -67,7 +66,7 @@ impl From<BankOffer> for Subject {
     fn from(offer: BankOffer) -> Self {
         Self::BankOffer {
             offer,
-            previous_rate_pct: None,
+            previous_offer: None,
         }
     }
 }
@@ -167,95 +166,4 @@ impl Report {
             section.entries.push(entry);
         }
     }
-}
-
-impl fmt::Display for Report {
-    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
-        if let Some(feed_name) = &self.feed_name {
-            writeln!(formatter, "Feed name: {feed_name}")?;
-        }
-        for (outcome, Section { count, entries }) in &self.sections {
-            writeln!(formatter, "{outcome:?}: {count}")?;
-            for Entry {
-                subject,
-                skip_reason,
-            } in entries
-            {
-                let reason = format_optional("; ", *skip_reason);
-                writeln!(formatter, "  {subject}{reason}")?;
-            }
-            if *count > entries.len() {
-                writeln!(formatter, "  and {} more", count - entries.len())?;
-            }
-        }
-        for (reason, count) in &self.skipped_flat_counts {
-            writeln!(formatter, "Skipped flats ({reason}): {count}")?;
-        }
-        if !self.ignored_columns.is_empty() {
-            writeln!(formatter, "Ignored columns: {:?}", self.ignored_columns)?;
-        }
-        Ok(())
-    }
-}
-
-impl fmt::Display for Subject {
-    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
-        match self {
-            Self::Property {
-                name,
-                price_from: None,
-                ..
-            } => formatter.write_str(name),
-            Self::Property {
-                name,
-                flat_count,
-                price_from: Some(price_from),
-                previous_price_from,
-            } => {
-                let unit = if *flat_count == 1 { "flat" } else { "flats" };
-                let previous = format_optional(", was ", *previous_price_from);
-                write!(
-                    formatter,
-                    "{name}: {flat_count} {unit} from {price_from} RUB{previous}"
-                )
-            }
-            Self::Lookup {
-                row_number,
-                kind,
-                number,
-                state,
-                previous_state,
-            } => {
-                let previous =
-                    format_optional(", was ", previous_state.map(|state| format!("{state:?}")));
-                write!(
-                    formatter,
-                    "row {row_number}: {kind:?} {number}: {state:?}{previous}"
-                )
-            }
-            Self::BankOffer {
-                offer,
-                previous_rate_pct,
-            } => write!(
-                formatter,
-                "{} ({:?}): {}%{}, up to {} RUB, {}% down, {} months, from {}{}",
-                offer.bank_name,
-                offer.program,
-                offer.rate_pct,
-                format_optional(", was ", previous_rate_pct.map(|rate| format!("{rate}%"))),
-                offer.max_loan_rub,
-                offer.min_down_pct,
-                offer.max_term_months,
-                offer.valid_from,
-                format_optional(" to ", offer.valid_to),
-            ),
-            Self::SchemeParams { year } => write!(formatter, "scheme parameters for {year}"),
-        }
-    }
-}
-
-fn format_optional(prefix: &str, value: Option<impl fmt::Display>) -> String {
-    value
-        .map(|value| format!("{prefix}{value}"))
-        .unwrap_or_default()
 }

@@ -53,9 +53,12 @@ pub async fn import_offers(
             .or_default()
             .insert(key.valid_from);
     }
-    for offer in end_superseded_offers(unmatched_offers, &start_dates) {
-        report.add(Outcome::Changed, Subject::from(offer.clone()));
-        changed_offers.push(offer);
+    for (stored, next_start) in find_superseded_offers(unmatched_offers, &start_dates) {
+        let offer = BankOffer {
+            valid_to: next_start.pred_opt(),
+            ..stored.clone()
+        };
+        changed_offers.extend(report_offer(&mut report, offer, Some(&stored)));
     }
 
     if mode == Mode::Apply {
@@ -76,14 +79,12 @@ pub fn report_offer(
         Some(stored) if *stored == offer => Outcome::Unchanged,
         Some(_) => Outcome::Changed,
     };
-    let previous_rate_pct = stored
-        .map(|stored| stored.rate_pct)
-        .filter(|rate| *rate != offer.rate_pct);
+    let previous_offer = stored.filter(|stored| **stored != offer).cloned();
     report.add(
         outcome,
         Subject::BankOffer {
             offer: offer.clone(),
-            previous_rate_pct,
+            previous_offer,
         },
     );
     (outcome != Outcome::Unchanged).then_some(offer)
@@ -99,28 +100,25 @@ fn remove_closest_tier(tiers: &mut Vec<BankOffer>, offer: &BankOffer) -> Option<
     }
 }
 
-/// Ends each offer on the day before the bank's next one in the file. Left valid, an outdated lower
-/// rate would stay the calculator's best offer.
-fn end_superseded_offers(
+/// Returns each offer that is still valid when the bank's next one in the file starts, with that
+/// start date. Left valid, an outdated lower rate would stay the calculator's best offer.
+fn find_superseded_offers(
     offers: HashMap<OfferKey, Vec<BankOffer>>,
     start_dates: &StartDates,
-) -> Vec<BankOffer> {
-    let mut ended_offers = Vec::new();
+) -> Vec<(BankOffer, NaiveDate)> {
+    let mut superseded = Vec::new();
     for (key, tiers) in offers {
         let dates = start_dates.get(&(key.bank_key, key.program));
-        let Some(next_start) =
-            dates.and_then(|dates| dates.range(key.valid_from + Days::new(1)..).next())
-        else {
+        let later_dates = key.valid_from + Days::new(1)..;
+        let Some(&next_start) = dates.and_then(|dates| dates.range(later_dates).next()) else {
             continue;
         };
-        let overlapping = tiers
-            .into_iter()
-            .filter(|offer| offer.valid_to.is_none_or(|end| end >= *next_start));
-        ended_offers.extend(overlapping.map(|offer| BankOffer {
-            valid_to: next_start.pred_opt(),
-            ..offer
-        }));
+        for offer in tiers {
+            if offer.valid_to.is_none_or(|end| end >= next_start) {
+                superseded.push((offer, next_start));
+            }
+        }
     }
-    ended_offers.sort_by(|a, b| (&a.bank_name, &a.id).cmp(&(&b.bank_name, &b.id)));
-    ended_offers
+    superseded.sort_by(|(a, _), (b, _)| (&a.bank_name, &a.id).cmp(&(&b.bank_name, &b.id)));
+    superseded
 }

@@ -7,6 +7,10 @@
 </td>
 {%- endmacro %}
 
+{% macro end_date(offer) -%}
+{% if let Some(valid_to) = offer.valid_to %}по {{ valid_to|date }}{% else %}бессрочно{% endif %}
+{%- endmacro %}
+
 <table>
   <thead>
     <tr>
@@ -31,7 +35,7 @@
             от {{ price|rubles }}
             <span class="secondary">{{ flat_count|number }} в продаже{% if let Some(price) = previous_price_from %}, было от {{ price|rubles }}{% endif %}</span>
           {% else %}
-            <span class="muted">Нет в продаже</span>
+            <span class="muted">Нет подходящих</span>
           {% endif %}
         </td>
       {% when Subject::Lookup { row_number, kind, number, state, previous_state } %}
@@ -41,18 +45,28 @@
           {% if let Some(state) = previous_state %}<span class="secondary">было: {{ state.label(**kind)|lower }}</span>{% endif %}
         </td>
         <td class="numeric" data-label="Строка">{{ row_number }}</td>
-      {% when Subject::BankOffer { offer, previous_rate_pct } %}
+      {% when Subject::BankOffer { offer, previous_offer } %}
         {{ name_cell(entry, offer.bank_name, offer.program.label()) }}
+        {% let previous = previous_offer.as_ref().unwrap_or(offer) %}
         <td class="numeric" data-label="Ставка">
           {{ offer.rate_pct|number }}%
-          {% if let Some(rate_pct) = previous_rate_pct %}<span class="secondary">было {{ rate_pct|number }}%</span>{% endif %}
+          {% if previous.rate_pct != offer.rate_pct %}<span class="secondary">было {{ previous.rate_pct|number }}%</span>{% endif %}
         </td>
-        <td class="numeric" data-label="Сумма до">{{ offer.max_loan_rub|rubles }}</td>
-        <td class="numeric" data-label="Взнос от">{{ offer.min_down_pct|number }}%</td>
-        <td class="numeric" data-label="Срок до">{{ offer.max_term_months }} мес.</td>
+        <td class="numeric" data-label="Сумма до">
+          {{ offer.max_loan_rub|rubles }}
+          {% if previous.max_loan_rub != offer.max_loan_rub %}<span class="secondary">было {{ previous.max_loan_rub|rubles }}</span>{% endif %}
+        </td>
+        <td class="numeric" data-label="Взнос от">
+          {{ offer.min_down_pct|number }}%
+          {% if previous.min_down_pct != offer.min_down_pct %}<span class="secondary">было {{ previous.min_down_pct|number }}%</span>{% endif %}
+        </td>
+        <td class="numeric" data-label="Срок до">
+          {{ offer.max_term_months }} мес.
+          {% if previous.max_term_months != offer.max_term_months %}<span class="secondary">было {{ previous.max_term_months }} мес.</span>{% endif %}
+        </td>
         <td class="nowrap" data-label="Действует">
-          с {{ offer.valid_from|date }}
-          <span class="secondary">{% if let Some(valid_to) = offer.valid_to %}по {{ valid_to|date }}{% else %}бессрочно{% endif %}</span>
+          с {{ offer.valid_from|date }}<br>{{ end_date(offer) }}
+          {% if previous.valid_to != offer.valid_to %}<span class="secondary">было {{ end_date(previous) }}</span>{% endif %}
         </td>
       {% when Subject::SchemeParams { year } %}
         {{ name_cell(entry, year, "Параметры НИС") }}

@@ -19,7 +19,7 @@
     <form class="card stack" method="post" enctype="multipart/form-data" data-max-file-megabytes="{{ crate::imports::MAX_FILE_MEGABYTES }}">
       <h2>Загрузка файла</h2>
       {% if form.has_errors() %}
-        {% call ui::notice("error") %}Файл не принят, данные не изменились.{% endcall %}
+        {% call ui::notice("error") %}Файл {{ form.get_value("file") }} не принят, данные не изменились.{% endcall %}
       {% endif %}
       {% if kind == ImportKind::Feed %}
         {{ fields::file(form, "file", "Фид", ".xml", hint="XML в формате Яндекс Недвижимости, ЦИАН или Домклик, до 100 МБ") }}

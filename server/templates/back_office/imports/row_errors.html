@@ -11,7 +11,7 @@
       {% for error in row_errors.listed %}
       <tr>
         <td><strong class="nowrap">Строка {{ error.row_number }}</strong><span class="secondary">{{ error.column_title }}</span></td>
-        <td>{% if error.value.is_empty() %}<span class="muted">Пусто</span>{% else %}{{ error.value }}{% endif %}</td>
+        <td data-label="Значение">{% if error.value.is_empty() %}<span class="muted">Пусто</span>{% else %}{{ error.value }}{% endif %}</td>
         <td>{{ self::describe_cell_error(error.cause) }}</td>
       </tr>
       {% endfor %}
