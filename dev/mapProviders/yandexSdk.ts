@@ -3,10 +3,12 @@ import type * as Yandex from '@yandex/ymaps3-types';
 
 const TILE_SIZE_PX = 256;
 
+type ListenerProps = Partial<Yandex.DomEvents & Yandex.MapEvents>;
+
 class YMapLayer {}
 
 class YMapListener {
-  constructor(readonly props: Yandex.YMapListenerProps) {}
+  constructor(readonly props: ListenerProps) {}
 }
 
 class YMapMarker {
@@ -22,7 +24,7 @@ class YMap implements Pick<Yandex.YMap, 'bounds' | 'center' | 'zoom' | 'update'>
   zoom = 0;
   private readonly markers = new Set<YMapMarker>();
   private centerOffsetY = 0;
-  private listener: Yandex.YMapListenerProps = {};
+  private listener: ListenerProps = {};
 
   constructor(
     private readonly container: HTMLElement,

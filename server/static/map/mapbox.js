@@ -1,3 +1,4 @@
+/* global mapboxgl */
 /** @import { Bounds, Camera, CreateAdapter } from './types' */
 import { FIT_PADDING_PX, MOVE_DURATION_MS, startMapPage } from './page.js';
 

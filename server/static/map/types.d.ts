@@ -23,12 +23,12 @@ export interface MapAdapter {
 /** Resolves once the map is usable, and rejects when the provider fails before that. */
 export type CreateAdapter = (options: AdapterOptions) => Promise<MapAdapter>;
 
-interface MapboxOptions extends MapLibre.MapOptions {
+type MapboxOptions = MapLibre.MapOptions & {
   accessToken: string | undefined;
   language: string;
   performanceMetricsCollection: boolean;
   projection: 'mercator';
-}
+};
 
 declare global {
   /** Mapbox GL JS is proprietary and not a dependency; MapLibre, its fork, supplies the types. */

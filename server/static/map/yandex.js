@@ -1,3 +1,4 @@
+/* global ymaps3 */
 /** @import { YMapProps } from '@yandex/ymaps3-types' */
 /** @import { Camera, CreateAdapter } from './types' */
 import { FIT_PADDING_PX, MOVE_DURATION_MS, startMapPage } from './page.js';

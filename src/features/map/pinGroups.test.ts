@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createPinIndex, findPinGroups, hasSharedPosition } from './pinGroups';
 
 const WORLD = { west: -180, south: -90, east: 180, north: 90 };
