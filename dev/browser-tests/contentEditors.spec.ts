@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { getRenderPath } from '../demo/renderPaths';
 import { fillFields, signInToBackOffice, submitWithButton } from '../server/backOffice';
 import { createDemoSpecialist } from '../server/demoDatabase';
@@ -14,27 +14,24 @@ const PROPERTY = {
   flats: [{ type: 'Студия', areaM2: 26, priceRub: 4_850_000 }],
 };
 
-const test = baseTest.extend({
-  async baseURL({}, provideFixture) {
-    const server = await startTemporaryServer({ content: { properties: [PROPERTY] } });
-    await createDemoSpecialist(server.settings);
-    await provideFixture(server.url);
-    await server.stop();
-  },
-});
+let server;
 
 async function fetchProperty(page) {
-  return (await page.request.get('/properties/park')).json();
+  return (await page.request.get(`${server.url}/properties/park`)).json();
 }
 
 function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
 
-test.beforeEach(async ({ page, baseURL }) => {
-  await signInToBackOffice(page, baseURL);
-  await page.goto('/back-office/properties/park/edit');
+test.beforeEach(async ({ page }) => {
+  server = await startTemporaryServer({ content: { properties: [PROPERTY] } });
+  await createDemoSpecialist(server.settings);
+  await signInToBackOffice(page, server.url);
+  await page.goto(`${server.url}/back-office/properties/park/edit`);
 });
+
+test.afterEach(() => server.stop());
 
 test('photos are saved as they were reordered and removed', async ({ page }) => {
   const files = [1, 2, 3].map((complexNumber) => getRenderPath(complexNumber, 'street'));
@@ -84,6 +81,15 @@ test('a property is withdrawn only after confirmation', async ({ page }) => {
   expect((await fetchProperty(page)).code).toBe('not_found');
 });
 
+test('the back link keeps the filter of the list', async ({ page }) => {
+  await page.goto(`${server.url}/back-office/properties?status=published`);
+  await page.getByRole('link', { name: PROPERTY.name }).click();
+
+  const backLink = page.getByRole('main').getByRole('link', { name: 'Новостройки' });
+
+  await expect(backLink).toHaveAttribute('href', /properties\?status=published$/);
+});
+
 test('leaving a changed form asks first', async ({ page }) => {
   const dialogTypes = [];
   page.on('dialog', (dialog) => {
@@ -97,17 +103,13 @@ test('leaving a changed form asks first', async ({ page }) => {
   await expect.poll(() => dialogTypes).toEqual(['beforeunload']);
 });
 
-test('a form submitted after the session ended can be sent again', async ({
-  page,
-  context,
-  baseURL,
-}) => {
+test('a form submitted after the session ended can be sent again', async ({ page, context }) => {
   await fillFields(page, { Название: 'Сосны' });
   await context.clearCookies();
   await submitWithButton(page, 'Сохранить');
   await expect(page.getByRole('heading')).toHaveText('Сеанс завершён');
 
-  await signInToBackOffice(await context.newPage(), baseURL);
+  await signInToBackOffice(await context.newPage(), server.url);
   await submitWithButton(page, 'Отправить форму ещё раз');
 
   expect((await fetchProperty(page)).name).toBe('Сосны');

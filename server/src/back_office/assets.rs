@@ -44,6 +44,8 @@ static ASSETS: &[Asset] = &[
             "styles/requests.css",
         ]
     ),
+    include_text!("page.js", "text/javascript", ["scripts/page.js"]),
+    include_text!("dom.js", "text/javascript", ["scripts/dom.js"]),
     include_text!("forms.js", "text/javascript", ["scripts/forms.js"]),
     include_text!("editors.js", "text/javascript", ["scripts/editors.js"]),
     include_text!("icons.svg", "image/svg+xml", ["icons.svg"]),

@@ -4,6 +4,5 @@
 <meta name="robots" content="noindex">
 <link rel="icon" href="{{ crate::back_office::assets::get_asset_url("logo.svg") }}">
 <link rel="stylesheet" href="{{ crate::back_office::assets::get_asset_url("styles.css") }}">
-<script type="module" src="{{ crate::back_office::assets::get_asset_url("forms.js") }}"></script>
-<script type="module" src="{{ crate::back_office::assets::get_asset_url("editors.js") }}"></script>
+<script type="module" src="{{ crate::back_office::assets::get_asset_url("page.js") }}"></script>
 <title>Кабинет специалиста · Дом в строю</title>

@@ -199,7 +199,7 @@ fn parse_form(form: &mut FormState, id: String) -> Option<Valid<BankOffer>> {
         rate_pct: form.parse_required("ratePct", values::parse_percent),
         max_loan_rub: form.parse_required("maxLoanRub", values::parse_rubles),
         min_down_pct: form.parse_required("minDownPct", values::parse_percent),
-        max_term_months: form.parse_required("maxTermMonths", values::parse_months),
+        max_term_months: form.parse_required("maxTermMonths", values::parse_month_count),
         valid_from: form.parse_required("validFrom", values::parse_date),
         valid_to: form.parse_optional("validTo", values::parse_date),
     };

@@ -9,7 +9,7 @@ use crate::imports::CellError;
 use crate::imports::numbers::parse_decimal;
 
 pub use crate::imports::dates::parse_date;
-pub use crate::imports::numbers::parse_rubles;
+pub use crate::imports::numbers::{parse_month_count, parse_rubles};
 
 const AREA_UNITS: &[&str] = &["м²", "м2", "кв.м.", "кв.м"];
 
@@ -19,12 +19,6 @@ pub fn parse_percent(text: &str) -> Result<f64, CellError> {
 
 pub fn parse_area(text: &str) -> Result<f64, CellError> {
     parse_decimal(&remove_unit(text, AREA_UNITS))
-}
-
-pub fn parse_months(text: &str) -> Result<i32, CellError> {
-    crate::imports::numbers::parse_month_count(text)?
-        .try_into()
-        .map_err(|_| CellError::InvalidNumber)
 }
 
 /// Parses a calendar year or a count of years.
@@ -105,6 +99,6 @@ mod tests {
 
     #[test]
     fn does_not_take_years_for_months() {
-        assert_eq!(parse_months("25 лет"), Err(CellError::InvalidNumber));
+        assert_eq!(parse_month_count("25 лет"), Err(CellError::InvalidNumber));
     }
 }

@@ -1,6 +1,8 @@
 // The lists of photos and flats. Changes stay in the form until it is submitted.
-import { addDelegatedListener, markUnsaved } from './forms.js';
+import { addDelegatedListener, getAncestor, getDescendant } from './dom.js';
+import { markUnsaved } from './forms.js';
 
+/** @type {Record<number, string>} */
 const UPLOAD_ERRORS_BY_STATUS = {
   401: 'сеанс завершён. Войдите в новой вкладке и повторите',
   413: 'слишком большое изображение',
@@ -8,31 +10,31 @@ const UPLOAD_ERRORS_BY_STATUS = {
 };
 const DEFAULT_UPLOAD_ERROR = 'не удалось загрузить. Попробуйте ещё раз';
 
-addDelegatedListener('click', '[data-remove-item]', (button) => {
-  markUnsaved(button.form);
-  button.closest('[data-item]').remove();
+addDelegatedListener('click', '[data-remove-item]', HTMLElement, (button) => {
+  markUnsaved(button);
+  getAncestor(button, '[data-item]').remove();
 });
 
 // Moving the neighbor instead of the item keeps the focus on the button.
-addDelegatedListener('click', '[data-move-item]', (button) => {
-  const item = button.closest('[data-item]');
+addDelegatedListener('click', '[data-move-item]', HTMLElement, (button) => {
+  const item = getAncestor(button, '[data-item]');
   const { previousElementSibling: previous, nextElementSibling: next } = item;
   if (button.dataset.moveItem === 'back' && previous) item.after(previous);
   if (button.dataset.moveItem === 'forward' && next) item.before(next);
-  markUnsaved(button.form);
+  markUnsaved(button);
 });
 
-addDelegatedListener('click', '[data-add-flat]', (button) => {
-  const section = button.closest('[data-flats]');
-  const list = section.querySelector('.flats');
-  list.append(section.querySelector('template').content.cloneNode(true));
-  list.lastElementChild.querySelector('input').focus();
+addDelegatedListener('click', '[data-add-flat]', HTMLElement, (button) => {
+  const section = getAncestor(button, '[data-flats]');
+  const list = getDescendant(section, '.flats');
+  list.insertAdjacentHTML('beforeend', getDescendant(section, 'template').innerHTML);
+  getDescendant(list, '.flat:last-child input').focus();
 });
 
-addDelegatedListener('change', '[data-photos] [type=file]', async (input) => {
-  const field = input.closest('[data-photos]');
-  const progress = field.querySelector('.file-names');
-  const files = Array.from(input.files);
+addDelegatedListener('change', '[data-photos] [type=file]', HTMLInputElement, async (input) => {
+  const field = getAncestor(input, '[data-photos]');
+  const progress = getDescendant(field, '.file-names');
+  const files = Array.from(input.files ?? []);
   const errors = [];
 
   // A custom validity message blocks submission until the uploads end.
@@ -45,12 +47,17 @@ addDelegatedListener('change', '[data-photos] [type=file]', async (input) => {
   input.setCustomValidity('');
   input.value = '';
   progress.textContent = '';
-  field.querySelector('.upload-errors').textContent = errors.join('\n');
+  getDescendant(field, '.upload-errors').textContent = errors.join('\n');
 });
 
-/** Adds `file` to the photos of `field`, or resolves to an error message. */
+/**
+ * Adds `file` to the photos of `field`.
+ * @param {HTMLElement} field
+ * @param {File} file
+ * @returns {Promise<string | null>} The error message, if the photo was refused.
+ */
 async function uploadPhoto(field, file) {
-  const list = field.querySelector('.photos');
+  const list = getDescendant(field, '.photos');
   const maxCount = Number(field.dataset.maxCount);
   if (maxCount > 1 && list.childElementCount >= maxCount) return `можно не больше ${maxCount} фото`;
   if (file.size > Number(field.dataset.maxBytes)) return UPLOAD_ERRORS_BY_STATUS[413];
