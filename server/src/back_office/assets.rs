@@ -1,4 +1,4 @@
-//! The stylesheet, script, icons and fonts, embedded in the binary.
+//! The stylesheet, scripts and icons, embedded in the binary.
 
 use std::sync::LazyLock;
 

@@ -1,28 +1,4 @@
-/* Fonts, tokens and element defaults. The colors are those of the app's src/theme/tokens.ts. */
-
-@font-face {
-  font-family: Onest;
-  font-weight: 100 900;
-  font-display: swap;
-  src: url(onest-cyrillic.woff2);
-  unicode-range: U+0301, U+0400-045F, U+2116;
-}
-
-@font-face {
-  font-family: Onest;
-  font-weight: 100 900;
-  font-display: swap;
-  src: url(onest-latin.woff2);
-  unicode-range: U+0000-00FF, U+2000-206F, U+2212;
-}
-
-@font-face {
-  font-family: Onest;
-  font-weight: 100 900;
-  font-display: swap;
-  src: url(onest-latin-ext.woff2);
-  unicode-range: U+0100-02BA, U+20BD;
-}
+/* Tokens and element defaults. The colors are those of the app's src/theme/tokens.ts. */
 
 :root {
   --background: #f1f2f6;
@@ -111,7 +87,7 @@ body {
   margin: 0;
   background: var(--background);
   color: var(--on-surface);
-  font-family: Onest, system-ui, sans-serif;
+  font-family: system-ui, sans-serif;
   line-height: 1.5;
   overflow-wrap: break-word;
   accent-color: var(--primary);
