@@ -68,4 +68,14 @@ export const scenes: Scene[] = [
     records: { profile },
     interact: (page) => clickButton(page, 'Удалить профиль'),
   },
+  {
+    name: 'profile-deleted',
+    path: '/profile',
+    records: { profile },
+    interact: async (page) => {
+      await clickButton(page, 'Удалить профиль');
+      await clickButton(page, 'Удалить все данные');
+    },
+    expectedText: /Заполните один раз/,
+  },
 ];

@@ -70,6 +70,16 @@ test('a screen that was open forgets the deleted values', async () => {
   expect(await screen.findByLabelText('Дата рождения')).toHaveDisplayValue('');
 });
 
+test("the catalog's budget does not survive in the navigation state", async () => {
+  const { phone } = await launchWithProfile();
+  const app = await phone.launchApp('/?ownFundsRub=700000');
+
+  await deleteProfile();
+  await pressControl('tab', 'Каталог');
+
+  expect(app.getSearchParams()).toEqual({});
+});
+
 test('no record returns after a relaunch', async () => {
   const { phone } = await launchWithProfile('/calculator?priceRub=4850000');
   await screen.findByDisplayValue('15.06.1996');

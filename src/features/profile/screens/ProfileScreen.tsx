@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRouter } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,7 @@ import { useProfile } from '../useProfile';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
+  const navigation = useNavigation();
   const goBack = useGoBack('/more');
   const showToast = useToast();
   const today = useToday();
@@ -61,7 +62,10 @@ export function ProfileScreen(): ReactNode {
     deleteProfile();
     showToast(t('profile.deletion.done'));
     leaveConfirmation.allowLeaving();
-    router.dismissTo('/more');
+    // A reset also drops the route parameters, which hold the user's price and budget.
+    navigation.dispatch(
+      CommonActions.reset({ routes: [{ name: '(tabs)', state: { routes: [{ name: 'more' }] } }] }),
+    );
   }
 
   return (
