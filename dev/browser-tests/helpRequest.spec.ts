@@ -2,10 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { test as baseTest, expect } from '@playwright/test';
 import { openPreview } from '../preview/browser';
 import { servePreview } from '../preview/previewBuild';
-import { runServerCommand } from '../server/serverBinary';
+import { signInToBackOffice, submitWithButton } from '../server/backOffice';
+import { createDemoSpecialist } from '../server/demoDatabase';
 import { startTemporaryServer } from '../server/temporaryServer';
-
-const PASSWORD = 'browser-test-password';
 
 function createPdf(name) {
   return { name, mimeType: 'application/pdf', buffer: Buffer.from(`%PDF-1.4\n% ${name}\n%%EOF\n`) };
@@ -30,17 +29,9 @@ const test = baseTest.extend({
   },
 
   async backOffice({ browser, server }, provideFixture) {
-    await runServerCommand(
-      ['specialist', 'create', 'lawyer', '--name', 'Юрист'],
-      server.settings,
-      PASSWORD,
-    );
+    await createDemoSpecialist(server.settings);
     const page = await browser.newPage({ viewport: { width: 1280, height: 900 } });
-    await page.goto(`${server.url}/back-office`);
-    await page.getByLabel('Логин').fill('lawyer');
-    await page.getByLabel('Пароль').fill(PASSWORD);
-    await pressButton(page, 'Войти');
-    await expect(page.getByRole('heading', { name: 'Обращения', exact: true })).toBeVisible();
+    await signInToBackOffice(page, server.url);
     await provideFixture(page);
     await page.close();
   },
@@ -71,11 +62,11 @@ test('a request passes through every specialist state, with a file each way', as
   await test.step('the specialist takes it and asks for documents', async () => {
     await backOffice.reload();
     await backOffice.getByRole('link', { name: '№ 1001' }).click();
-    await pressButton(backOffice, 'Принять на рассмотрение');
+    await submitWithButton(backOffice, 'Принять на рассмотрение');
     await expect(app.getByLabel('На рассмотрении, текущий этап')).toBeVisible();
-    await pressButton(backOffice, 'Взять в работу');
+    await submitWithButton(backOffice, 'Взять в работу');
     await expect(app.getByLabel('В работе, текущий этап')).toBeVisible();
-    await pressButton(backOffice, 'Запросить документы');
+    await submitWithButton(backOffice, 'Запросить документы');
     await expect(app.getByLabel('Нужны документы, требует вашего внимания')).toBeVisible();
   });
 
@@ -93,11 +84,11 @@ test('a request passes through every specialist state, with a file each way', as
   });
 
   await test.step("the user receives the specialist's file", async () => {
-    await pressButton(backOffice, 'Взять в работу');
+    await submitWithButton(backOffice, 'Взять в работу');
     await expect(app.getByLabel('В работе, текущий этап')).toBeVisible();
     await backOffice.getByLabel('Ответ', { exact: true }).fill('Подайте рапорт по образцу.');
     await backOffice.getByLabel('Файлы').setInputFiles(sampleReport);
-    await pressButton(backOffice, 'Отправить');
+    await submitWithButton(backOffice, 'Отправить');
 
     const [download] = await Promise.all([
       app.waitForEvent('download'),
@@ -108,7 +99,7 @@ test('a request passes through every specialist state, with a file each way', as
 
   await test.step('the specialist completes it', async () => {
     await pressButton(backOffice, 'Завершить');
-    await pressButton(backOffice, 'Да, завершить');
+    await submitWithButton(backOffice, 'Да, завершить');
     await expect(app.getByLabel('Завершено, пройдено')).toBeVisible();
     await expect(app.getByRole('textbox', { name: 'Сообщение' })).toBeHidden();
   });

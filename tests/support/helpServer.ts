@@ -1,11 +1,10 @@
 import { createPhone, createRealServer, registerCleanup, screen, waitFor } from '.';
 import { randomUUID } from 'node:crypto';
+import { DEMO_SPECIALIST } from '../../dev/constants';
 import { startSmtpReceiver } from '../../dev/mail/smtpReceiver';
 import { queryDatabase } from '../../dev/server/database';
-import { runServerCommand } from '../../dev/server/serverBinary';
+import { createDemoSpecialist } from '../../dev/server/demoDatabase';
 import { pressButton, submitQuestion } from './help';
-
-const PASSWORD = 'acceptance-test-password';
 
 /** Launches the app on the Help tab against the real server and an SMTP receiver. */
 export async function launchWithRealServer() {
@@ -47,8 +46,8 @@ export async function launchWithSentRequest() {
 
 /** Returns a specialist who acts on request number 1001 through the back office's forms. */
 export async function signInSpecialist(server) {
-  const args = ['specialist', 'create', 'lawyer', '--name', 'Юрист'];
-  await runServerCommand(args, server.settings, PASSWORD);
+  await createDemoSpecialist(server.settings);
+  const { login, password } = DEMO_SPECIALIST;
   const headers = { 'Sec-Fetch-Site': 'same-origin', Cookie: '' };
 
   async function postForm(path: string, body: string | FormData) {
@@ -65,7 +64,7 @@ export async function signInSpecialist(server) {
     return response;
   }
 
-  const response = await postForm('/sign-in', `login=lawyer&password=${PASSWORD}`);
+  const response = await postForm('/sign-in', `login=${login}&password=${password}`);
   headers.Cookie = response.headers.get('Set-Cookie').split(';')[0];
 
   return {

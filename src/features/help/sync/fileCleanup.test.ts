@@ -15,7 +15,11 @@ const FILE = buildAttachment({ id: 'file' });
 
 function recordDeletedIds(store, storedIds) {
   const deletedIds = [];
-  const attachmentFiles = { listFileIds: () => storedIds, deleteFile: (id) => deletedIds.push(id) };
+  const attachmentFiles = {
+    listFileIds: () => storedIds,
+    moveFileToCache: jest.fn(),
+    deleteFile: (id) => deletedIds.push(id),
+  };
   startFileCleanup({ store, attachmentFiles });
   return deletedIds;
 }
@@ -38,6 +42,21 @@ test('a copy survives moves between the composer, the queue and a new request', 
   moveUnsentContentsToDraft(store, request);
 
   expect(deletedIds).toEqual([]);
+});
+
+test('a copy moves to the cache when a refresh shows that its reply was delivered', () => {
+  const store = new UserStore(createMMKV());
+  updateReplyDraft(store, 'request', { attachments: [FILE] });
+  submitReplyDraft(store, 'request');
+  const [{ id }] = store.readRecord(unsentRepliesRecord);
+  const moveFileToCache = jest.fn();
+  startFileCleanup({ store, attachmentFiles: { listFileIds: () => ['file'], moveFileToCache } });
+
+  replaceSentRequests(store, [
+    buildHelpRequest({ replies: [buildReply({ id, attachments: [FILE] })] }),
+  ]);
+
+  expect(moveFileToCache).toHaveBeenCalledWith('file');
 });
 
 test('the copies of a request that the server has erased are deleted', () => {

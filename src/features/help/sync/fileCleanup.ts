@@ -1,34 +1,41 @@
-import type { UserStore } from '@/storage';
 import { replyDraftsRecord, sentRequestsRecord, unsentRepliesRecord } from '../store/records';
+import type { ReplyContent } from '../store/unsentReplies';
 import type { SyncDependencies } from './syncDependencies';
 
 /**
- * Deletes the local copies that no message references, now and whenever a reference is removed.
- * Returns a function that stops it.
+ * Moves the copies of delivered files to the cache and deletes those that no message references,
+ * now and after every change. Returns a function that stops it.
  */
 export function startFileCleanup({
   store,
   attachmentFiles,
 }: Pick<SyncDependencies, 'store' | 'attachmentFiles'>): () => void {
   // The directory is listed only once: a file that is being picked has no reference yet.
-  let knownIds = new Set(attachmentFiles.listFileIds());
+  let previousUnsentIds = new Set(attachmentFiles.listFileIds());
+  let previousDeliveredIds = new Set<string>();
 
-  function deleteUnreferencedFiles(): void {
-    const referencedIds = getReferencedFileIds(store);
-    const unreferencedIds = [...knownIds].filter((id) => !referencedIds.has(id));
-    knownIds = referencedIds;
-    unreferencedIds.forEach((id) => attachmentFiles.deleteFile(id));
+  function cleanUpFiles(): void {
+    const unsentIds = getFileIds([
+      ...store.readRecord(replyDraftsRecord),
+      ...store.readRecord(unsentRepliesRecord),
+    ]);
+    const deliveredIds = getFileIds(
+      store.readRecord(sentRequestsRecord).flatMap((request) => request.replies),
+    );
+
+    for (const id of [...previousUnsentIds, ...previousDeliveredIds]) {
+      if (unsentIds.has(id)) continue;
+      if (!deliveredIds.has(id)) attachmentFiles.deleteFile(id);
+      else if (previousUnsentIds.has(id)) attachmentFiles.moveFileToCache(id);
+    }
+    previousUnsentIds = unsentIds;
+    previousDeliveredIds = deliveredIds;
   }
 
-  deleteUnreferencedFiles();
-  return store.subscribe(deleteUnreferencedFiles);
+  cleanUpFiles();
+  return store.subscribe(cleanUpFiles);
 }
 
-function getReferencedFileIds(store: UserStore): Set<string> {
-  const messages = [
-    ...store.readRecord(replyDraftsRecord),
-    ...store.readRecord(unsentRepliesRecord),
-    ...store.readRecord(sentRequestsRecord).flatMap((request) => request.replies),
-  ];
+function getFileIds(messages: ReplyContent[]): Set<string> {
   return new Set(messages.flatMap((message) => message.attachments.map((file) => file.id)));
 }

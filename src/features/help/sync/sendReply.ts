@@ -65,15 +65,11 @@ async function uploadFiles(
   }
 }
 
-async function postReply(
-  { api, store, attachmentFiles }: SyncDependencies,
-  reply: UnsentReply,
-): Promise<void> {
+async function postReply({ api, store }: SyncDependencies, reply: UnsentReply): Promise<void> {
   const attachments = reply.attachments.map(({ id, fileName }) => ({ id, fileName }));
   const call = api.POST('/help-requests/{id}/replies', {
     params: { path: { id: reply.requestId } },
     body: { id: reply.id, text: reply.text, attachments },
   });
   saveSentRequest(store, await getResponseBody(call));
-  attachments.forEach(({ id }) => attachmentFiles.moveFileToCache(id));
 }
