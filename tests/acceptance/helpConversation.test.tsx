@@ -1,5 +1,5 @@
-import { screen, waitFor } from '../support';
-import { attachPdf, pressButton, sendMessage } from '../support/help';
+import { pressButton, screen, waitFor } from '../support';
+import { attachPdf, sendMessage } from '../support/help';
 import { launchWithSentRequest, signInSpecialist } from '../support/helpServer';
 
 const DELIVERED_FILES_SQL = `

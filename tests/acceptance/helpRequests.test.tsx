@@ -1,11 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '../support';
-import {
-  fillQuestionForm,
-  pressButton,
-  QUESTION,
-  QUESTION_FORM_URL,
-  submitQuestion,
-} from '../support/help';
+import { act, fireEvent, pressButton, screen, waitFor } from '../support';
+import { fillQuestionForm, QUESTION, QUESTION_FORM_URL, submitQuestion } from '../support/help';
 import { launchWithRealServer, launchWithSentRequest } from '../support/helpServer';
 
 test('check 7: a question submitted offline is queued, and is sent after a reconnect', async () => {

@@ -1,11 +1,16 @@
-import { createFakeServer, createPhone, fireEvent, PDF_CONTENT, screen, userEvent, act } from '.';
+import {
+  act,
+  createFakeServer,
+  createPhone,
+  fireEvent,
+  PDF_CONTENT,
+  pressButton,
+  screen,
+  userEvent,
+} from '.';
 
 export const QUESTION = 'Можно ли сдавать квартиру в аренду?';
 export const QUESTION_FORM_URL = '/help-requests/new?type=lawyer';
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Replaces a field's text and waits for the asynchronous validation that follows. */
 export async function enterText(label: string, text: string) {

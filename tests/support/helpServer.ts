@@ -1,10 +1,10 @@
-import { createPhone, createRealServer, registerCleanup, screen, waitFor } from '.';
+import { createPhone, createRealServer, pressButton, registerCleanup, screen, waitFor } from '.';
 import { randomUUID } from 'node:crypto';
 import { DEMO_SPECIALIST } from '../../dev/constants';
 import { startSmtpReceiver } from '../../dev/mail/smtpReceiver';
 import { queryDatabase } from '../../dev/server/database';
 import { createDemoSpecialist } from '../../dev/server/demoDatabase';
-import { pressButton, submitQuestion } from './help';
+import { submitQuestion } from './help';
 
 /** Launches the app on the Help tab against the real server and an SMTP receiver. */
 export async function launchWithRealServer() {

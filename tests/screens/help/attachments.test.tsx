@@ -4,11 +4,12 @@ import {
   buildHelpRequest,
   buildReply,
   faults,
+  pressButton,
   screen,
   waitFor,
 } from '../../support';
 import { CameraPermissionError } from '@/native/attachments/AttachmentFiles';
-import { attachPdf, openRequest, pressButton, sendMessage } from '../../support/help';
+import { attachPdf, openRequest, sendMessage } from '../../support/help';
 
 function buildRequestWithFile(file = buildAttachment(), overrides = {}) {
   return buildHelpRequest({ replies: [buildReply({ attachments: [file] })], ...overrides });

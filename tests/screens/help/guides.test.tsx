@@ -1,5 +1,5 @@
-import { screen, userEvent } from '../../support';
-import { launchWithFakeServer, pressButton } from '../../support/help';
+import { pressButton, screen, userEvent } from '../../support';
+import { launchWithFakeServer } from '../../support/help';
 
 async function openSection(name) {
   await userEvent.press(await screen.findByRole('radio', { name }));

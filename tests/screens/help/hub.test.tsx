@@ -1,5 +1,5 @@
-import { buildHelpRequest, buildReply, screen, waitFor } from '../../support';
-import { launchWithFakeServer, pressButton } from '../../support/help';
+import { buildHelpRequest, buildReply, pressButton, screen, waitFor } from '../../support';
+import { launchWithFakeServer } from '../../support/help';
 
 const UNREAD_CARD = /есть обновления/;
 

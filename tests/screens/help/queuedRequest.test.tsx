@@ -1,5 +1,12 @@
-import { createJsonResponse, createProblemResponse, faults, screen, waitFor } from '../../support';
-import { enterText, launchWithFakeServer, pressButton, submitQuestion } from '../../support/help';
+import {
+  createJsonResponse,
+  createProblemResponse,
+  faults,
+  pressButton,
+  screen,
+  waitFor,
+} from '../../support';
+import { enterText, launchWithFakeServer, submitQuestion } from '../../support/help';
 
 const WAITING_TEXT = 'Отправим, когда появится связь';
 

@@ -1,5 +1,5 @@
-import { buildHelpRequest, screen, waitFor } from '../../support';
-import { enterText, openRequest, pressButton, sendMessage } from '../../support/help';
+import { buildHelpRequest, pressButton, screen, waitFor } from '../../support';
+import { enterText, openRequest, sendMessage } from '../../support/help';
 
 test('half-written text survives a restart', async () => {
   const { phone, url } = await openRequest(buildHelpRequest());

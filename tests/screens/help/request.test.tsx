@@ -5,10 +5,11 @@ import {
   createPhone,
   faults,
   fireEvent,
+  pressButton,
   screen,
   waitFor,
 } from '../../support';
-import { launchWithFakeServer, openRequest, pressButton } from '../../support/help';
+import { launchWithFakeServer, openRequest } from '../../support/help';
 
 const ACTION_NAMES = ['Закрыть обращение', 'Удалить обращение', 'Отправить сообщение'];
 

@@ -3,6 +3,7 @@ import {
   buildProperty,
   createProblemResponse,
   fireEvent,
+  pressButton,
   screen,
   userEvent,
 } from '../../support';
@@ -10,7 +11,6 @@ import {
   enterText,
   fillQuestionForm,
   launchWithFakeServer,
-  pressButton,
   QUESTION_FORM_URL,
   submitQuestion,
 } from '../../support/help';
