@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { openPreview } from '../preview/browser';
 import { servePreview } from '../preview/previewBuild';
 import { signInToBackOffice, submitWithButton } from '../server/backOffice';
@@ -14,33 +14,24 @@ function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-const test = baseTest.extend({
-  async server({}, provideFixture) {
-    const server = await startTemporaryServer();
-    await provideFixture(server);
-    await server.stop();
-  },
+let server;
+let preview;
 
-  async app({ page, server }, provideFixture) {
-    const preview = await servePreview();
-    await openPreview(page, `${preview.url}/help`, { apiUrl: server.url });
-    await provideFixture(page);
-    await preview.stop();
-  },
-
-  async backOffice({ browser, server }, provideFixture) {
-    await createDemoSpecialist(server.settings);
-    const page = await browser.newPage({ viewport: { width: 1280, height: 900 } });
-    await signInToBackOffice(page, server.url);
-    await provideFixture(page);
-    await page.close();
-  },
+test.beforeEach(async () => {
+  server = await startTemporaryServer();
+  preview = await servePreview();
+  await createDemoSpecialist(server.settings);
 });
 
+test.afterEach(() => Promise.all([server.stop(), preview.stop()]));
+
 test('a request passes through every specialist state, with a file each way', async ({
-  app,
-  backOffice,
+  page: app,
+  context,
 }) => {
+  const backOffice = await context.newPage();
+  await signInToBackOffice(backOffice, server.url);
+  await openPreview(app, `${preview.url}/help`, { apiUrl: server.url });
   const certificate = createPdf('Свидетельство.pdf');
   const sampleReport = createPdf('Образец рапорта.pdf');
 
