@@ -35,7 +35,7 @@ const barrelImports = [
   { name: 'date-fns/locale', message: 'Import date-fns/locale/ru.' },
   { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons.' },
   { name: '@expo-google-fonts/onest', message: 'Import one weight by subpath.' },
-  { name: 'zod', message: 'Import zod/mini.' },
+  ...['zod', 'zod/mini', 'zod/v4'].map((name) => ({ name, message: 'Import zod/v3.' })),
 ];
 
 module.exports = defineConfig([

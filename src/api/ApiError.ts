@@ -1,9 +1,9 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 // Codes stay strings, because a newer server may send one that this release does not know.
 const problemSchema = z.object({
   code: z.string(),
-  fieldErrors: z.nullish(z.record(z.string(), z.string())),
+  fieldErrors: z.record(z.string(), z.string()).nullish(),
 });
 
 type Problem = z.infer<typeof problemSchema>;

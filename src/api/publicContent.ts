@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { ApiError, hasErrorCode } from './ApiError';
 import type { ApiClient } from './client';
 import type { paths } from './schema';

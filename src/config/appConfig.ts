@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { phoneSchema } from '../lib/fieldSchemas';
 
 export interface AppConfig {
@@ -12,7 +12,7 @@ export interface AppConfig {
 const SECURE_URL_PATTERN = /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/|$))/;
 
 const environmentSchema = z.object({
-  EXPO_PUBLIC_API_URL: z.url().check(z.regex(SECURE_URL_PATTERN)),
+  EXPO_PUBLIC_API_URL: z.string().url().regex(SECURE_URL_PATTERN),
   EXPO_PUBLIC_HOTLINE_PHONE: phoneSchema,
 });
 
@@ -20,7 +20,7 @@ const environmentSchema = z.object({
 export function parseAppConfig(environment: Record<string, string | undefined>): AppConfig {
   const result = environmentSchema.safeParse(environment);
   if (!result.success) {
-    const variableNames = Object.keys(z.flattenError(result.error).fieldErrors);
+    const variableNames = Object.keys(result.error.flatten().fieldErrors);
     throw new Error(`Missing or invalid build settings: ${variableNames.join(', ')}`);
   }
   return {

@@ -1,5 +1,5 @@
 import { createMMKV } from 'react-native-mmkv';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { UserStore } from './UserStore';
 
 const notesRecord = { key: 'notes', schema: z.array(z.string()), defaultValue: [] };

@@ -1,15 +1,15 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 /** One typed value in `userStorage`, stored as JSON of the form `{version, data}`. */
 export interface RecordDefinition<Value> {
   key: string;
-  schema: z.ZodMiniType<Value>;
+  schema: z.ZodType<Value>;
   defaultValue: Value;
   /** Element 0 upgrades version 1 to version 2, and so on. Append one for each format change. */
   migrations?: ((data: unknown) => unknown)[];
 }
 
-const envelopeSchema = z.object({ version: z.int().check(z.positive()), data: z.unknown() });
+const envelopeSchema = z.object({ version: z.number().int().positive(), data: z.unknown() });
 
 export function serializeRecord<Value>(
   { migrations = [] }: RecordDefinition<Value>,

@@ -1,4 +1,3 @@
-import type * as z from 'zod/mini';
 import { knownSavingsSchema } from '@/features/profile';
 import { parseAmountInput } from '@/lib/amountInput';
 import type { CalendarDate } from '@/lib/calendarDate';
@@ -7,7 +6,7 @@ import {
   createEntryDateSchema,
   type DateErrorCode,
 } from '@/lib/dateSchemas';
-import { allowBlank, createCheck, createParsedSchema } from '@/lib/fieldSchemas';
+import { allowBlank, createCheck, createParsedSchema, type FieldSchema } from '@/lib/fieldSchemas';
 
 export const MIN_PRICE_RUB = 500_000;
 export const MAX_PRICE_RUB = 100_000_000;
@@ -25,12 +24,15 @@ export type ParsedFields = {
   entryDate: ParsedField<CalendarDate, DateErrorCode>;
 };
 
-const priceSchema = createParsedSchema(parseAmountInput).check(
-  createCheck('out_of_range', (priceRub) => priceRub >= MIN_PRICE_RUB && priceRub <= MAX_PRICE_RUB),
+const priceSchema = createParsedSchema(parseAmountInput).superRefine(
+  createCheck<number>(
+    'out_of_range',
+    (priceRub) => priceRub >= MIN_PRICE_RUB && priceRub <= MAX_PRICE_RUB,
+  ),
 );
 
 function parseField<Value, Code extends string>(
-  schema: z.ZodMiniType<Value, string>,
+  schema: FieldSchema<Value>,
   text: string,
 ): ParsedField<Value, Code> {
   const { data = null, error } = allowBlank(schema).safeParse(text);

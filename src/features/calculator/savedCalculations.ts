@@ -1,15 +1,15 @@
 import { v4 as generateUuid } from 'uuid';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { useRecordSelector, useStoredRecord, type RecordDefinition } from '@/storage';
 
 const savedCalculationSchema = z.object({
   id: z.string(),
   createdAt: z.string(),
   /** The device's date for which the figures were calculated. */
-  calculationDate: z.iso.date(),
+  calculationDate: z.string().date(),
   priceRub: z.number(),
-  birthDate: z.iso.date(),
-  entryDate: z.iso.date(),
+  birthDate: z.string().date(),
+  entryDate: z.string().date(),
   /** Null when the user asked for the best offer. */
   bankOfferId: z.nullable(z.string()),
   bankName: z.string(),

@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { useProfile } from '@/features/profile';
 import type { CalendarDate } from '@/lib/calendarDate';
 import { formatDateInput } from '@/lib/dateInput';

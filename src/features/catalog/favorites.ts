@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { getToday } from '@/lib/calendarDate';
 import { useRecordSelector, useUserStore, type RecordDefinition } from '@/storage';
 
@@ -7,7 +7,7 @@ const favoriteSchema = z.object({
   id: z.string(),
   name: z.string(),
   priceFrom: z.number(),
-  addedDate: z.iso.date(),
+  addedDate: z.string().date(),
 });
 
 export type Favorite = z.infer<typeof favoriteSchema>;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import {
   createCheck,
   lawyerTextSchema,
@@ -14,10 +14,10 @@ const assistanceSchema = z.object({
   phone: phoneSchema,
   text: messageTextSchema,
   propertyId: z.nullable(z.string()),
-  hasConsent: z.boolean().check(createCheck('required', (hasConsent) => hasConsent)),
+  hasConsent: z.boolean().superRefine(createCheck<boolean>('required', (hasConsent) => hasConsent)),
 });
 
-const questionSchema = z.extend(assistanceSchema, {
+const questionSchema = assistanceSchema.extend({
   type: z.literal('lawyer'),
   text: lawyerTextSchema,
 });

@@ -1,5 +1,5 @@
 // The messages between the app and a map page. The scripts in server/static/map use these types.
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 export interface Coordinates {
   lat: number;

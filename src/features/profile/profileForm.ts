@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { maskAmountInput, parseAmountInput } from '@/lib/amountInput';
 import type { CalendarDate } from '@/lib/calendarDate';
 import { formatDateInput } from '@/lib/dateInput';
@@ -18,8 +18,8 @@ import type { Profile } from './profileRecord';
 
 export const MAX_KNOWN_SAVINGS_RUB = 100_000_000;
 
-export const knownSavingsSchema = createParsedSchema(parseAmountInput).check(
-  createCheck('out_of_range', (amountRub) => amountRub <= MAX_KNOWN_SAVINGS_RUB),
+export const knownSavingsSchema = createParsedSchema(parseAmountInput).superRefine(
+  createCheck<number>('out_of_range', (amountRub) => amountRub <= MAX_KNOWN_SAVINGS_RUB),
 );
 
 export interface ProfileFormValues {
@@ -55,7 +55,7 @@ export function createProfileFormSchema(
   values: ProfileFormValues,
   savedProfile: Profile,
   today: CalendarDate,
-): z.ZodMiniType<Profile, ProfileFormValues> {
+): z.ZodType<Profile, z.ZodTypeDef, ProfileFormValues> {
   const birthDateSchema = createBirthDateSchema(today);
   const birthDate = birthDateSchema.safeParse(values.birthDate).data ?? null;
 
@@ -64,8 +64,8 @@ export function createProfileFormSchema(
     return knownSavingsRub === null ? null : today;
   }
 
-  return z.pipe(
-    z.object({
+  return z
+    .object({
       name: allowBlank(nameSchema),
       phone: allowBlank(phoneSchema),
       regionCode: z.nullable(z.string()),
@@ -76,12 +76,11 @@ export function createProfileFormSchema(
       isFamilyEligible: z.boolean(),
       participantNumber: allowBlank(participantNumberSchema),
       certificateNumber: allowBlank(certificateNumberSchema),
-    }),
-    z.transform((fields) => ({
+    })
+    .transform((fields) => ({
       ...fields,
       name: fields.name ?? '',
       phone: fields.phone ?? '',
       knownSavingsDate: getSavingsDate(fields.knownSavingsRub),
-    })),
-  );
+    }));
 }

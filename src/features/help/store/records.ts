@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { RecordDefinition } from '@/storage';
 import { REQUEST_TYPES } from '../requestRules';
 
@@ -86,7 +86,7 @@ export type ReadMark = z.infer<typeof readMarkSchema>;
 
 function defineListRecord<Item>(
   key: string,
-  itemSchema: z.ZodMiniType<Item>,
+  itemSchema: z.ZodType<Item>,
 ): RecordDefinition<Item[]> {
   return { key, schema: z.array(itemSchema), defaultValue: [] };
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { REQUEST_TIMEOUT_MS } from '@/api';
 import { getBackoffDelayMs } from './backoff';
 

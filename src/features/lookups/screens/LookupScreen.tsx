@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { LOOKUP_NUMBER_FORMATS, LookupNumberField, useProfile } from '@/features/profile';
 import { Button, Card, FormBody, Screen, StackHeader, useToast } from '@/ui';
 import { LookupOutcome } from '../components/LookupOutcome';

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 import { ActionBar, Button, Text } from '@/ui';
 import { requestFormSchema, type RequestFormValues } from '../../requestFormSchema';
 
@@ -21,7 +21,7 @@ export function SubmitBar({ onSubmit }: { onSubmit: () => void }): ReactNode {
   );
 }
 
-function describeIssue(t: TFunction, { path: [name], message }: z.core.$ZodIssue): string {
+function describeIssue(t: TFunction, { path: [name], message }: z.ZodIssue): string {
   const isTextField = name === 'name' || name === 'phone' || name === 'text';
   if (!isTextField) return t('help.form.missingValue.hasConsent');
   return t(`help.form.${message === 'required' ? 'missingValue' : 'invalidValue'}.${name}`);
