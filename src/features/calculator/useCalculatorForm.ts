@@ -21,7 +21,7 @@ const formSchema = z.object({
 });
 
 /** The form is a stored record because several screens share it and it survives a relaunch. */
-const formRecord: RecordDefinition<z.infer<typeof formSchema>> = {
+export const formRecord: RecordDefinition<z.infer<typeof formSchema>> = {
   key: 'calculatorForm',
   schema: formSchema,
   defaultValue: { price: '', birthDate: null, entryDate: null, offerId: null },
