@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { getCalendarYear, isCalendarDate, toLocalDate, type CalendarDate } from './calendarDate';
 
 /** A calendar date, an ISO 8601 datetime or epoch milliseconds. Instants show in local time. */
-export type DateValue = string | number;
+type DateValue = string | number;
 
 /** Indexed by the number of days before today. */
 const RELATIVE_DAY_NAMES = ['сегодня', 'вчера'];

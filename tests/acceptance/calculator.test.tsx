@@ -3,16 +3,11 @@ import {
   buildSchemeParams,
   createPhone,
   createRealServer,
+  pressButton,
   screen,
   userEvent,
 } from '../support';
-import {
-  enterText,
-  fillCalculator,
-  findOwnFunds,
-  getPastDate,
-  pressButton,
-} from '../support/calculator';
+import { enterText, fillCalculator, findOwnFunds, getPastDate } from '../support/calculator';
 import { formatDateInput } from '@/lib/dateInput';
 
 beforeEach(async () => {

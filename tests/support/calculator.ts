@@ -54,12 +54,8 @@ export async function fillCalculator() {
   await enterText('Дата включения в НИС', formatDateInput(PARTICIPANT_DATES.entryDate));
 }
 
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export function turnSwitchOn(name) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', true);
+export function turnSwitchOn(label) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', true);
 }
 
 export function findOwnFunds(amount) {

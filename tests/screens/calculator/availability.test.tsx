@@ -1,11 +1,10 @@
-import { buildBankOffer, faults, screen } from '../../support';
+import { buildBankOffer, faults, pressButton, screen } from '../../support';
 import {
   createCalculatorPhone,
   findOwnFunds,
   getPastDate,
   openResult,
   PARTICIPANT_DATES,
-  pressButton,
 } from '../../support/calculator';
 
 const CALCULATOR_URL = '/calculator?priceRub=6000000';

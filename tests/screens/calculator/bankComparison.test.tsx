@@ -1,10 +1,5 @@
-import { buildBankOffer, screen } from '../../support';
-import {
-  createCalculatorPhone,
-  findOwnFunds,
-  openResult,
-  pressButton,
-} from '../../support/calculator';
+import { buildBankOffer, pressButton, screen } from '../../support';
+import { createCalculatorPhone, findOwnFunds, openResult } from '../../support/calculator';
 
 async function openComparison() {
   await openResult({

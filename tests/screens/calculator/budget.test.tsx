@@ -1,11 +1,10 @@
-import { buildProperty, screen } from '../../support';
+import { buildProperty, pressButton, screen } from '../../support';
 import {
   createCalculatorPhone,
   enterText,
   fillCalculator,
   findOwnFunds,
   openResult,
-  pressButton,
   turnSwitchOn,
 } from '../../support/calculator';
 

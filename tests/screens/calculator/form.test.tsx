@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '../../support';
+import { act, pressButton, screen, userEvent } from '../../support';
 import {
   createCalculatorPhone,
   enterText,
@@ -7,7 +7,6 @@ import {
   getPastDate,
   openResult,
   PARTICIPANT_DATES,
-  pressButton,
 } from '../../support/calculator';
 import { router } from 'expo-router';
 import { profileRecord } from '@/features/profile';

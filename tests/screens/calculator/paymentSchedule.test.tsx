@@ -1,5 +1,5 @@
-import { screen } from '../../support';
-import { openResult, pressButton } from '../../support/calculator';
+import { pressButton, screen } from '../../support';
+import { openResult } from '../../support/calculator';
 
 test('the schedule opens on the first payment', async () => {
   await openResult();

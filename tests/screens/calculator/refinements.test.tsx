@@ -1,5 +1,5 @@
-import { buildBankOffer, screen, userEvent } from '../../support';
-import { enterText, openResult, pressButton, turnSwitchOn } from '../../support/calculator';
+import { buildBankOffer, pressButton, screen, userEvent } from '../../support';
+import { enterText, openResult, turnSwitchOn } from '../../support/calculator';
 import { profileRecord } from '@/features/profile';
 import { getToday } from '@/lib/calendarDate';
 

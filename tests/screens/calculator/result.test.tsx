@@ -1,10 +1,5 @@
-import { buildBankOffer, buildSchemeParams, fireEvent, screen } from '../../support';
-import {
-  createCalculatorPhone,
-  getPastDate,
-  openResult,
-  pressButton,
-} from '../../support/calculator';
+import { buildBankOffer, buildSchemeParams, fireEvent, pressButton, screen } from '../../support';
+import { createCalculatorPhone, getPastDate, openResult } from '../../support/calculator';
 import { Share } from 'react-native';
 import { addCalendarYears, getToday } from '@/lib/calendarDate';
 import { formatFullDate } from '@/lib/dateFormat';

@@ -1,10 +1,9 @@
-import { screen } from '../../support';
+import { pressButton, screen } from '../../support';
 import {
   createCalculatorPhone,
   findOwnFunds,
   openResult,
   PARTICIPANT_DATES,
-  pressButton,
 } from '../../support/calculator';
 import { savedCalculationsRecord } from '@/features/calculator';
 

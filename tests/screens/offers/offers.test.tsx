@@ -1,5 +1,5 @@
-import { buildBankOffer, faults, screen } from '../../support';
-import { createCalculatorPhone, getPastDate, pressButton } from '../../support/calculator';
+import { buildBankOffer, faults, pressButton, screen } from '../../support';
+import { createCalculatorPhone, getPastDate } from '../../support/calculator';
 
 async function openOffers(bankOffers) {
   const { phone } = await createCalculatorPhone({ bankOffers });
