@@ -5,6 +5,15 @@ CREATE TABLE regions (
     center_lon double precision NOT NULL CHECK (center_lon BETWEEN -180 AND 180)
 );
 
+-- lower() ignores Cyrillic letters in a database with the C locale, so they are translated.
+CREATE FUNCTION fold_search_text(input text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+    SELECT translate(
+        lower(input),
+        'АБВГДЕЁЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯё',
+        'абвгдеежзийклмнопрстуфхцчшщъыьэюяе'
+    )
+$$;
+
 CREATE TYPE price_category AS ENUM ('economy', 'comfort', 'business');
 CREATE TYPE property_status AS ENUM ('draft', 'published', 'withdrawn');
 
@@ -32,6 +41,14 @@ CREATE TABLE properties (
     external_id text,
     -- API names of the fields that a specialist changed. A feed import keeps their values.
     edited_fields text[] NOT NULL DEFAULT '{}',
+    -- The normalized name in the feed. It identifies a property whose ID in the feed has changed,
+    -- even after a specialist has renamed it.
+    external_name_key text NOT NULL DEFAULT '',
+    -- Set when a feed import withdraws a sold-out property, and restored if its flats return.
+    status_before_sold_out property_status,
+    search_text text NOT NULL GENERATED ALWAYS AS (
+        fold_search_text(name || ' ' || developer_name || ' ' || address)
+    ) STORED,
     UNIQUE (feed_name, external_id),
     CONSTRAINT feed_key_is_complete CHECK ((feed_name IS NULL) = (external_id IS NULL)),
     CONSTRAINT published_property_is_complete CHECK (
@@ -40,6 +57,20 @@ CREATE TABLE properties (
 );
 
 CREATE INDEX properties_region_code_index ON properties (region_code);
+CREATE INDEX properties_name_index ON properties (name, id);
+CREATE INDEX properties_unpublished_index ON properties (status) WHERE status <> 'published';
+
+-- Without the reset, a feed could republish a property that a specialist withdrew later.
+CREATE FUNCTION reset_status_before_sold_out() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.status_before_sold_out = NULL;
+    RETURN NEW;
+END
+$$;
+
+CREATE TRIGGER property_restored BEFORE UPDATE OF status ON properties
+    FOR EACH ROW WHEN (OLD.status = 'withdrawn' AND NEW.status <> 'withdrawn')
+    EXECUTE FUNCTION reset_status_before_sold_out();
 
 -- The daily job changes only the rows whose origin is 'daily_job'.
 CREATE TYPE record_origin AS ENUM ('manual', 'daily_job');

@@ -1,3 +1,4 @@
+-- Specialists are disabled and never deleted, so keys that reference them need no delete action.
 CREATE TABLE specialists (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     login text NOT NULL UNIQUE CHECK (login <> ''),

@@ -16,7 +16,7 @@ CREATE TABLE help_requests (
     -- The property's name when the request was created.
     property_name text,
     state help_request_state NOT NULL DEFAULT 'sent',
-    assignee_id uuid,
+    assignee_id uuid REFERENCES specialists,
     -- The time of the oldest user message that has no answer; NULL when there is none.
     awaiting_since timestamptz DEFAULT now(),
     consented_at timestamptz,
@@ -24,7 +24,7 @@ CREATE TABLE help_requests (
     updated_at timestamptz NOT NULL DEFAULT now(),
     ended_at timestamptz,
     erased_at timestamptz,
-    erased_by_id uuid,
+    erased_by_id uuid REFERENCES specialists,
     CONSTRAINT help_requests_personal_data_check CHECK (
         CASE WHEN erased_at IS NULL
             THEN device_id IS NOT NULL AND char_length(name) BETWEEN 2 AND 60 AND phone ~ '^7[0-9]{10}$'
@@ -55,7 +55,7 @@ CREATE TABLE help_request_transitions (
     at timestamptz NOT NULL DEFAULT clock_timestamp(),
     state help_request_state NOT NULL,
     -- NULL when the user is the author.
-    specialist_id uuid,
+    specialist_id uuid REFERENCES specialists,
     PRIMARY KEY (help_request_id, at)
 );
 
@@ -63,7 +63,7 @@ CREATE TABLE replies (
     help_request_id uuid NOT NULL REFERENCES help_requests ON DELETE CASCADE,
     id uuid NOT NULL,
     -- NULL when the user is the author.
-    specialist_id uuid,
+    specialist_id uuid REFERENCES specialists,
     text text NOT NULL,
     at timestamptz NOT NULL DEFAULT clock_timestamp(),
     PRIMARY KEY (help_request_id, id)
