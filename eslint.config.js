@@ -38,12 +38,25 @@ const barrelImports = [
   ...['zod', 'zod/mini', 'zod/v4'].map((name) => ({ name, message: 'Import zod/v3.' })),
 ];
 
+const routerHookImport = {
+  name: 'expo-router',
+  importNames: ['useRouter'],
+  message: 'Import router.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/.expo', '**/output', 'dist', 'server/target', 'src/api/schema.d.ts']),
   expoConfig,
   { settings: { 'import/resolver': { typescript: true } } },
   { files: ['*.js', 'dev/*.js', 'tests/**/*.js'], languageOptions: { globals: globals.node } },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/consistent-type-definitions': ['error', 'interface'],
+      curly: ['error', 'multi-line'],
+    },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
@@ -59,7 +72,7 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones] }],
       'no-restricted-globals': ['error', '__DEV__', 'Intl'],
-      'no-restricted-imports': ['error', { paths: barrelImports }],
+      'no-restricted-imports': ['error', { paths: [...barrelImports, routerHookImport] }],
       'no-restricted-syntax': [
         'error',
         {

@@ -5,20 +5,23 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
-export type ReceivedMessage = { subject: string; text: string };
+export interface ReceivedMessage {
+  subject: string;
+  text: string;
+}
 
-export type SmtpReceiverOptions = {
+export interface SmtpReceiverOptions {
   /** The loopback port to bind; 0 selects a free one. */
   port: number;
   onMessage: (message: ReceivedMessage) => void;
-};
+}
 
-export type SmtpReceiver = {
+export interface SmtpReceiver {
   /** The value for the server's SMTP_URL setting. */
   url: string;
   port: number;
   stop: () => Promise<void>;
-};
+}
 
 const CLOSE_TIMEOUT_MS = 100;
 

@@ -1,7 +1,11 @@
 import { useColorScheme } from 'react-native';
 import { darkColors, lightColors, shadows, type Colors } from './tokens';
 
-export type Theme = { isDark: boolean; colors: Colors; shadows: typeof shadows };
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+  shadows: typeof shadows;
+}
 
 const lightTheme: Theme = { isDark: false, colors: lightColors, shadows };
 const darkTheme: Theme = { isDark: true, colors: darkColors, shadows };

@@ -5,7 +5,10 @@ import { spacing } from '@/theme';
 import { joinClassNames } from './joinClassNames';
 import { useBottomBarOffset } from './useBottomInset';
 
-type ActionBarProps = { children: ReactNode; className?: string };
+interface ActionBarProps {
+  children: ReactNode;
+  className?: string;
+}
 
 /** The last child of a `Screen`: its main actions, fixed at the bottom or above the keyboard. */
 export function ActionBar({ children, className }: ActionBarProps): ReactNode {

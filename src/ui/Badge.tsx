@@ -5,7 +5,11 @@ import { INTENT_STYLES, type Intent } from './intents';
 import { joinClassNames } from './joinClassNames';
 import { Text } from './Text';
 
-export type BadgeProps = { label: string; intent?: Intent; icon?: IconName };
+export interface BadgeProps {
+  label: string;
+  intent?: Intent;
+  icon?: IconName;
+}
 
 export function Badge({ label, intent = 'neutral', icon }: BadgeProps): ReactNode {
   const { containerClassName, tone } = INTENT_STYLES[intent];

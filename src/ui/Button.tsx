@@ -13,7 +13,10 @@ const VARIANT_STYLES = {
   destructive: { containerClassName: 'bg-error-container', tone: 'error' },
 } satisfies Record<string, { containerClassName: string; tone: ColorName }>;
 
-export type Action = { label: string; onPress: () => void };
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
 
 type ButtonProps = Action & {
   variant?: keyof typeof VARIANT_STYLES;

@@ -4,14 +4,14 @@ import { shadows } from '@/theme';
 import { joinClassNames } from './joinClassNames';
 import { SpringPressable } from './SpringPressable';
 
-type CardProps = {
+interface CardProps {
   children: ReactNode;
   /** With `false`, content reaches the edges and is clipped to the corners. */
   padded?: boolean;
   onPress?: () => void;
   accessibilityLabel?: string;
   className?: string;
-};
+}
 
 export function Card({ padded = true, onPress, className, ...viewProps }: CardProps): ReactNode {
   const cardClassName = joinClassNames(

@@ -5,14 +5,14 @@ import { Icon } from './Icon';
 import { joinClassNames } from './joinClassNames';
 import { Text } from './Text';
 
-type CheckboxProps = {
+interface CheckboxProps {
   label: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
   /** Replaces the visible `label`; screen readers still announce `label`. */
   children?: ReactNode;
   className?: string;
-};
+}
 
 export function Checkbox({
   label,

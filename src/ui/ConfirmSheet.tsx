@@ -4,7 +4,7 @@ import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-type ConfirmSheetProps = {
+interface ConfirmSheetProps {
   visible: boolean;
   title: string;
   message: string;
@@ -13,7 +13,7 @@ type ConfirmSheetProps = {
   onConfirm: () => void;
   onClose: () => void;
   loading?: boolean;
-};
+}
 
 /** Asks before a destructive action. */
 export function ConfirmSheet({

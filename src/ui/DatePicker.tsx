@@ -6,14 +6,14 @@ import { toCalendarDate, toLocalDate, type CalendarDate } from '@/lib/calendarDa
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
-type DatePickerProps = {
+interface DatePickerProps {
   title: string;
   initialDate: CalendarDate;
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
   onSelect: (date: CalendarDate) => void;
   onClose: () => void;
-};
+}
 
 /** The system's date picker, open while mounted: a dialog on Android, wheels in a sheet on iOS. */
 export function DatePicker({

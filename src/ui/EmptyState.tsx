@@ -6,14 +6,14 @@ import { IconTile } from './IconTile';
 import type { Intent } from './intents';
 import { Text } from './Text';
 
-type EmptyStateProps = {
+interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
   intent?: Intent;
   action?: Action;
   children?: ReactNode;
-};
+}
 
 /** Says why there is no content and what to do next, centered in the free space of its parent. */
 export function EmptyState({

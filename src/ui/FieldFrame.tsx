@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { joinClassNames } from './joinClassNames';
 import { Text } from './Text';
 
-export type FieldProps = {
+export interface FieldProps {
   label: string;
   hint?: string;
   /** Replaces `hint` and marks the field as invalid. */
   error?: string;
   className?: string;
-};
+}
 
 type FieldFrameProps = FieldProps & { counter?: string; children: ReactNode };
 

@@ -4,7 +4,11 @@ import { useTheme, type ColorName } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-type IconProps = { name: IconName; size?: number; tone?: ColorName };
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: ColorName;
+}
 
 /** A decorative glyph: screen readers skip it, so the control around it carries the label. */
 export function Icon({ name, size = 22, tone = 'onSurface' }: IconProps): ReactNode {

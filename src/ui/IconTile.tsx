@@ -4,7 +4,11 @@ import { Icon, type IconName } from './Icon';
 import { INTENT_STYLES, type Intent } from './intents';
 import { joinClassNames } from './joinClassNames';
 
-type IconTileProps = { icon: IconName; intent?: Intent; large?: boolean };
+interface IconTileProps {
+  icon: IconName;
+  intent?: Intent;
+  large?: boolean;
+}
 
 export function IconTile({ icon, intent = 'info', large = false }: IconTileProps): ReactNode {
   const { containerClassName, tone } = INTENT_STYLES[intent];

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import type { ColorName } from '@/theme';
 import { Text } from './Text';
 
-type KeyValueRowProps = {
+interface KeyValueRowProps {
   label: string;
   value: string;
   valueTone?: ColorName;
   /** The color of a legend dot before the label, from `useTheme().colors`. */
   markerColor?: string;
-};
+}
 
 export function KeyValueRow({ label, value, valueTone, markerColor }: KeyValueRowProps): ReactNode {
   return (

@@ -5,12 +5,12 @@ import { Divider } from './Divider';
 /** The distance from the card's edge to the rows' text, by what precedes the text. */
 const SEPARATOR_INSETS = { none: 16, icon: 50, tile: 72 };
 
-type ListGroupProps = {
+interface ListGroupProps {
   children: ReactNode;
   /** What the rows start with; separators align with the text after it. */
   leading?: keyof typeof SEPARATOR_INSETS;
   className?: string;
-};
+}
 
 /** A card of rows with inset separators between them. */
 export function ListGroup({ children, leading = 'icon', className }: ListGroupProps): ReactNode {

@@ -6,7 +6,7 @@ import { Text } from './Text';
 
 const ROW_CLASS_NAME = 'min-h-12 flex-row items-center gap-3 px-4 py-3';
 
-type ListRowProps = {
+interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
@@ -17,7 +17,7 @@ type ListRowProps = {
   trailing?: ReactNode;
   destructive?: boolean;
   onPress?: () => void;
-};
+}
 
 export function ListRow({
   title,

@@ -7,7 +7,7 @@ import { joinClassNames } from './joinClassNames';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
-type NoticeProps = {
+interface NoticeProps {
   intent?: Intent;
   title?: string;
   message: ReactNode;
@@ -16,7 +16,7 @@ type NoticeProps = {
   /** A short label shows beside the message, a long one below it. */
   action?: Action;
   className?: string;
-};
+}
 
 export function Notice({
   intent = 'info',

@@ -3,9 +3,13 @@ import { View } from 'react-native';
 import { RadioRow } from './RadioRow';
 import { Sheet } from './Sheet';
 
-export type Option<Value> = { value: Value; label: string; description?: string };
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}
 
-type OptionSheetProps<Value> = {
+interface OptionSheetProps<Value> {
   visible: boolean;
   title: string;
   options: readonly Option<Value>[];
@@ -13,7 +17,7 @@ type OptionSheetProps<Value> = {
   onSelect: (value: Value) => void;
   /** Also called after `onSelect`. */
   onClose: () => void;
-};
+}
 
 export function OptionSheet<Value extends string | null>({
   options,

@@ -7,7 +7,7 @@ import { joinClassNames } from './joinClassNames';
 
 const RETRY_DELAY_MS = 20_000;
 
-type PhotoProps = {
+interface PhotoProps {
   /** An absolute URL. */
   uri: string | null | undefined;
   /** A smaller rendition that is likely cached; it shows until `uri` loads, and if `uri` fails. */
@@ -17,7 +17,7 @@ type PhotoProps = {
   contentFit?: ImageContentFit;
   style?: StyleProp<ViewStyle>;
   className?: string;
-};
+}
 
 /** A decorative remote image that fills its frame; `style` or `className` gives the frame a size. */
 export function Photo({

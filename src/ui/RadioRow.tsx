@@ -4,7 +4,7 @@ import { playSelectionHaptic } from '@/native/haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-type RadioRowProps = {
+interface RadioRowProps {
   label: string;
   description?: string;
   selected: boolean;
@@ -12,7 +12,7 @@ type RadioRowProps = {
   count?: number;
   /** Replaces the visible `label`; screen readers still announce `label`. */
   children?: ReactNode;
-};
+}
 
 export function RadioRow({
   label,

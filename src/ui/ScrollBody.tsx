@@ -20,12 +20,12 @@ function useContentStyle(): ViewStyle {
   };
 }
 
-type ScrollBodyProps = {
+interface ScrollBodyProps {
   children: ReactNode;
   onRefresh?: () => void;
   refreshing?: boolean;
   ref?: Ref<ScrollView>;
-};
+}
 
 /** A scrolling column of cards with the page's margins and gaps. */
 export function ScrollBody({
@@ -46,7 +46,10 @@ export function ScrollBody({
   );
 }
 
-type FormBodyProps = { children: ReactNode; ref?: Ref<KeyboardAwareScrollViewRef> };
+interface FormBodyProps {
+  children: ReactNode;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}
 
 /** A `ScrollBody` that keeps the focused field above the keyboard. */
 export function FormBody({ children, ref }: FormBodyProps): ReactNode {

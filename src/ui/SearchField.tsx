@@ -6,13 +6,13 @@ import { IconButton } from './IconButton';
 import { joinClassNames } from './joinClassNames';
 import { TextInput } from './TextInput';
 
-type SearchFieldProps = {
+interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   /** Also the accessibility label. */
   placeholder: string;
   className?: string;
-};
+}
 
 export function SearchField({
   value,

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { Text } from './Text';
 
-type SectionTitleProps = { title: string; prominent?: boolean };
+interface SectionTitleProps {
+  title: string;
+  prominent?: boolean;
+}
 
 /** A heading between the cards of a scroll body; it sits closer to the card that follows it. */
 export function SectionTitle({ title, prominent = false }: SectionTitleProps): ReactNode {

@@ -5,11 +5,11 @@ import { maxBarFontScale } from '@/theme';
 import { joinClassNames } from './joinClassNames';
 import { Text } from './Text';
 
-type SegmentedControlProps<Value> = {
+interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-};
+}
 
 export function SegmentedControl<Value extends string>({
   options,

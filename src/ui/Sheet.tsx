@@ -13,7 +13,7 @@ import { Text } from './Text';
 const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 800;
 
-type SheetProps = {
+interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
@@ -22,7 +22,7 @@ type SheetProps = {
   footer?: ReactNode;
   /** With `false`, the sheet takes the full height and `children` bring their own list and padding. */
   scrollable?: boolean;
-};
+}
 
 /** A bottom sheet. Its content is mounted only while it is open, so its state starts fresh. */
 export function Sheet({ visible, ...panelProps }: SheetProps): ReactNode {

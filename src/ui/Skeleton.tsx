@@ -9,7 +9,10 @@ import Animated, {
 import { motion, useTheme } from '@/theme';
 import { joinClassNames } from './joinClassNames';
 
-type SkeletonProps = { className?: string; style?: StyleProp<ViewStyle> };
+interface SkeletonProps {
+  className?: string;
+  style?: StyleProp<ViewStyle>;
+}
 
 /** A pulsing placeholder; `className` gives it the size and corners of the content it stands for. */
 export function Skeleton({ className, style }: SkeletonProps): ReactNode {

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme, type ColorName } from '@/theme';
 
-type SpinnerProps = { tone?: ColorName; size?: 'small' | 'large' };
+interface SpinnerProps {
+  tone?: ColorName;
+  size?: 'small' | 'large';
+}
 
 export function Spinner({ tone = 'primary', size = 'small' }: SpinnerProps): ReactNode {
   const { t } = useTranslation();

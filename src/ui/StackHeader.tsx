@@ -6,12 +6,12 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useGoBack } from './useGoBack';
 
-type StackHeaderProps = {
+interface StackHeaderProps {
   title: string;
   trailing?: ReactNode;
   /** Where Back leads when there is no history. Defaults to the first tab. */
   fallbackHref?: Href;
-};
+}
 
 export function StackHeader({ title, trailing, fallbackHref }: StackHeaderProps): ReactNode {
   const { t } = useTranslation();

@@ -3,12 +3,12 @@ import { Switch, View } from 'react-native';
 import { useTheme } from '@/theme';
 import { Text } from './Text';
 
-type SwitchRowProps = {
+interface SwitchRowProps {
   label: string;
   description?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-};
+}
 
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();

@@ -61,7 +61,11 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   );
 }
 
-type TabProps = { options: BottomTabNavigationOptions; selected: boolean; onPress: () => void };
+interface TabProps {
+  options: BottomTabNavigationOptions;
+  selected: boolean;
+  onPress: () => void;
+}
 
 function Tab({
   options: { title, tabBarIcon, tabBarBadge },

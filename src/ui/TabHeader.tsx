@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { maxBarFontScale } from '@/theme';
 import { Text } from './Text';
 
-type TabHeaderProps = { title: string; trailing?: ReactNode };
+interface TabHeaderProps {
+  title: string;
+  trailing?: ReactNode;
+}
 
 export function TabHeader({ title, trailing }: TabHeaderProps): ReactNode {
   return (

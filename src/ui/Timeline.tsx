@@ -5,12 +5,12 @@ import { Icon } from './Icon';
 import { joinClassNames } from './joinClassNames';
 import { Text } from './Text';
 
-export type TimelineStep = {
+export interface TimelineStep {
   label: string;
   /** `attention` is a current step that waits for the user. */
   status: 'done' | 'current' | 'attention' | 'upcoming';
   time?: string;
-};
+}
 
 const MARKER_CLASS_NAMES: Record<TimelineStep['status'], string> = {
   done: 'bg-success-container',

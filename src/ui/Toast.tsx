@@ -10,7 +10,10 @@ import { Text } from './Text';
 
 const TOAST_DURATION_MS = 3500;
 
-type Toast = { message: string; intent: Intent };
+interface Toast {
+  message: string;
+  intent: Intent;
+}
 type ShowToast = (message: string, options?: { intent?: Intent }) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);

@@ -3,7 +3,11 @@ import type { IconName } from './Icon';
 
 export type Intent = 'neutral' | 'info' | 'success' | 'warning' | 'error' | 'brand';
 
-type IntentStyle = { containerClassName: string; tone: ColorName; icon: IconName };
+interface IntentStyle {
+  containerClassName: string;
+  tone: ColorName;
+  icon: IconName;
+}
 
 export const INTENT_STYLES: Record<Intent, IntentStyle> = {
   neutral: {

@@ -1,11 +1,10 @@
-import { useRouter, type Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useCallback } from 'react';
 
 /** Returns a Back handler that opens `fallbackHref` when there is no history, as after a deep link. */
 export function useGoBack(fallbackHref: Href = '/'): () => void {
-  const router = useRouter();
   return useCallback(
     () => (router.canGoBack() ? router.back() : router.replace(fallbackHref)),
-    [router, fallbackHref],
+    [fallbackHref],
   );
 }

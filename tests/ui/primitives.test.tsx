@@ -66,8 +66,9 @@ describe('DateField', () => {
     await renderUi(<BirthDateField />);
 
     fireEvent(await openPicker(), 'valueChange', {}, new Date(1996, 5, 15));
-    if (Platform.OS === 'ios')
+    if (Platform.OS === 'ios') {
       await userEvent.press(screen.getByRole('button', { name: 'Готово' }));
+    }
 
     expect(screen.getByLabelText('Дата рождения')).toHaveDisplayValue('15.06.1996');
   });

@@ -11,8 +11,9 @@ async function openMap(page: Page, regionName?: string, markerName?: string): Pr
     await page.getByRole('radio', { name: regionName }).click();
   }
   await page.getByRole('radio', { name: 'Карта' }).click();
-  if (markerName)
+  if (markerName) {
     await page.frameLocator('iframe').getByRole('button', { name: markerName }).click();
+  }
 }
 
 const renderedMap = {

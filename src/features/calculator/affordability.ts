@@ -1,12 +1,12 @@
 import { calculateCapacity, calculateFunding, type OfferTerms } from './calculateMortgage';
 import type { Participant } from './participant';
 
-export type Affordability = {
+export interface Affordability {
   /** Returns the own funds that the best offer needs at `priceRub`. */
   getOwnFunds: (priceRub: number) => number;
   /** Returns the highest price for which `getOwnFunds` is at most `ownFundsRub`. */
   getMaxPrice: (ownFundsRub: number) => number;
-};
+}
 
 /** Does the date arithmetic once for any number of prices. `offers` must not be empty. */
 export function createAffordability(

@@ -2,19 +2,26 @@ import { MONTHS_PER_YEAR } from '@/lib/calendarDate';
 import { getAnnuityFactor } from './annuity';
 import { calculateSavings, countMonthsToAgeLimit, type Participant } from './participant';
 
-export type OfferTerms = {
+export interface OfferTerms {
   ratePct: number;
   maxLoanRub: number;
   minDownPct: number;
   maxTermMonths: number;
-};
+}
 
 export type MortgageInput = Participant & { priceRub: number; offer: OfferTerms };
 
 /** The figures that do not depend on the price. */
-export type BorrowingCapacity = { savingsRub: number; termMonths: number; maxLoanRub: number };
+export interface BorrowingCapacity {
+  savingsRub: number;
+  termMonths: number;
+  maxLoanRub: number;
+}
 
-export type Funding = { loanRub: number; ownFundsRub: number };
+export interface Funding {
+  loanRub: number;
+  ownFundsRub: number;
+}
 
 export type MortgageResult = BorrowingCapacity &
   Funding & { monthlyRub: number; overpaymentRub: number };

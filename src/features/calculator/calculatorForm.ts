@@ -14,15 +14,22 @@ export const MAX_PRICE_RUB = 100_000_000;
 type AmountErrorCode = 'invalid_format' | 'out_of_range';
 
 /** `value` is null for blank text, which is not an error, and for invalid text. */
-export type ParsedField<Value, Code> = { value: Value | null; errorCode: Code | undefined };
+export interface ParsedField<Value, Code> {
+  value: Value | null;
+  errorCode: Code | undefined;
+}
 
-export type FieldTexts = { price: string; birthDate: string; entryDate: string };
+export interface FieldTexts {
+  price: string;
+  birthDate: string;
+  entryDate: string;
+}
 
-export type ParsedFields = {
+export interface ParsedFields {
   price: ParsedField<number, AmountErrorCode>;
   birthDate: ParsedField<CalendarDate, DateErrorCode>;
   entryDate: ParsedField<CalendarDate, DateErrorCode>;
-};
+}
 
 const priceSchema = createParsedSchema(parseAmountInput).superRefine(
   createCheck<number>(

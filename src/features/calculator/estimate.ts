@@ -5,27 +5,27 @@ import { rankOffers, type OfferResult } from './rankOffers';
 import type { Calculation } from './savedCalculations';
 
 /** A field is null while it is blank or invalid; a null `bankOfferId` asks for the best offer. */
-export type EstimateInput = {
+export interface EstimateInput {
   priceRub: number | null;
   birthDate: CalendarDate | null;
   entryDate: CalendarDate | null;
   bankOfferId: string | null;
-};
+}
 
-type EstimateContext = {
+interface EstimateContext {
   today: CalendarDate;
   eligibleOffers: BankOffer[];
   schemeParams: SchemeParams;
   knownSavingsRub: number | null;
   isRepeatBuyer: boolean;
-};
+}
 
-export type Estimate = {
+export interface Estimate {
   calculation: Calculation;
   participant: Participant;
   offer: BankOffer;
   rankedOffers: OfferResult<BankOffer>[];
-};
+}
 
 export type EstimateOutcome =
   | { status: 'ready'; estimate: Estimate }
@@ -39,8 +39,9 @@ export function createEstimate(input: EstimateInput, context: EstimateContext): 
   if (birthDate !== null && countMonthsToAgeLimit({ birthDate, today, schemeParams }) === 0) {
     return { status: 'overAge', maxAgeYears: schemeParams.maxAgeYears };
   }
-  if (priceRub === null || birthDate === null || entryDate === null)
+  if (priceRub === null || birthDate === null || entryDate === null) {
     return { status: 'incomplete' };
+  }
   if (isKnownSavingsMissing(context)) return { status: 'savingsRequired' };
 
   const participant = { birthDate, entryDate, today, knownSavingsRub, schemeParams };

@@ -6,21 +6,21 @@ import {
   type CalendarDate,
 } from '@/lib/calendarDate';
 
-export type SchemeTerms = {
+export interface SchemeTerms {
   annualContributionRub: number;
   maxAgeYears: number;
   minMembershipYears: number;
-};
+}
 
 /** A member of the scheme as of `today`. */
-export type Participant = {
+export interface Participant {
   birthDate: CalendarDate;
   entryDate: CalendarDate;
   today: CalendarDate;
   /** Replaces the estimated savings; 0 is a value. */
   knownSavingsRub: number | null;
   schemeParams: SchemeTerms;
-};
+}
 
 export function countMembershipMonths(entryDate: CalendarDate, today: CalendarDate): number {
   return Math.max(0, countWholeMonths(entryDate, today));

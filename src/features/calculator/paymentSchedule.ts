@@ -6,19 +6,27 @@ import {
 } from '@/lib/calendarDate';
 import { getAnnuityFactor } from './annuity';
 
-export type Loan = { loanRub: number; ratePct: number; termMonths: number; monthlyRub: number };
+export interface Loan {
+  loanRub: number;
+  ratePct: number;
+  termMonths: number;
+  monthlyRub: number;
+}
 
-export type Payment = {
+export interface Payment {
   date: CalendarDate;
   principalRub: number;
   interestRub: number;
   /** The debt after this payment. */
   balanceRub: number;
-};
+}
 
 export type PaymentYear = Omit<Payment, 'date'> & { year: number; payments: Payment[] };
 
-export type AnnualBalance = { year: number; balanceRub: number };
+export interface AnnualBalance {
+  year: number;
+  balanceRub: number;
+}
 
 /** Uses the annuity formula directly, so that rounding errors do not compound over the term. */
 function calculateBalance({ loanRub, ratePct, termMonths }: Loan, paymentCount: number): number {

@@ -1,7 +1,10 @@
 import { calculateMortgage, type MortgageResult, type OfferTerms } from './calculateMortgage';
 import type { Participant } from './participant';
 
-export type OfferResult<Offer extends OfferTerms> = { offer: Offer; result: MortgageResult };
+export interface OfferResult<Offer extends OfferTerms> {
+  offer: Offer;
+  result: MortgageResult;
+}
 
 /** Sorts best first: the lowest own funds, then the lowest rate, then the lowest overpayment. */
 export function rankOffers<Offer extends OfferTerms>(

@@ -37,11 +37,11 @@ export const savedCalculationsRecord: RecordDefinition<SavedCalculation[]> = {
   defaultValue: [],
 };
 
-type SavedCalculations = {
+interface SavedCalculations {
   calculations: SavedCalculation[];
   saveCalculation: (calculation: Calculation) => void;
   deleteCalculation: (id: string) => void;
-};
+}
 
 export function useSavedCalculations(): SavedCalculations {
   const [calculations, updateCalculations] = useStoredRecord(savedCalculationsRecord);

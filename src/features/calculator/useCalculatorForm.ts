@@ -27,12 +27,12 @@ export const formRecord: RecordDefinition<z.infer<typeof formSchema>> = {
   defaultValue: { price: '', birthDate: null, entryDate: null, offerId: null },
 };
 
-export type CalculatorForm = {
+export interface CalculatorForm {
   texts: FieldTexts;
   fields: ParsedFields;
   input: EstimateInput;
   updateForm: (changes: Partial<FieldTexts & { offerId: string | null }>) => void;
-};
+}
 
 /** Returns the typed text, unless the profile's date has changed since it was typed. */
 function getDateText(

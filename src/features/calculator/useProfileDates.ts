@@ -3,12 +3,12 @@ import { useProfile } from '@/features/profile';
 import { useToast } from '@/ui';
 import type { Calculation } from './savedCalculations';
 
-type ProfileDates = {
+interface ProfileDates {
   /** Whether the profile holds the calculation's dates. */
   areSaved: boolean;
   question: string;
   saveDates: () => void;
-};
+}
 
 export function useProfileDates({ birthDate, entryDate }: Calculation): ProfileDates {
   const { t } = useTranslation();

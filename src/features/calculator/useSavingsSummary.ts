@@ -3,12 +3,12 @@ import { useProfile } from '@/features/profile';
 import { useToday } from '@/lib/useToday';
 import { calculateSavings, countMembershipMonths, isKnownSavingsMissing } from './participant';
 
-export type SavingsSummary = {
+export interface SavingsSummary {
   membershipMonths: number;
   /** Null when savings are unknown and cannot be estimated. */
   savingsRub: number | null;
   isEstimate: boolean;
-};
+}
 
 /** Returns null until the profile has an entry date. */
 export function useSavingsSummary(): SavingsSummary | null {

@@ -32,8 +32,9 @@ export function formatCashback(t: TFunction, { cashbackRub }: Property): string 
 /** «−3% и кешбэк 50 000 ₽», whichever of the two applies, or null. */
 export function formatBenefit(t: TFunction, property: Property): string | null {
   const { discountPct, cashbackRub } = property;
-  if (discountPct === 0 || cashbackRub === 0)
+  if (discountPct === 0 || cashbackRub === 0) {
     return formatDiscount(t, property) ?? formatCashback(t, property);
+  }
   return t('catalog.discountAndCashback', {
     percent: formatPercent(discountPct),
     amount: formatRubles(cashbackRub),

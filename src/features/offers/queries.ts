@@ -6,11 +6,11 @@ import { isOfferValid, type BankOffer } from './offerRules';
 
 export type SchemeParams = Schemas['SchemeParams'];
 
-type ValidOffers = {
+interface ValidOffers {
   /** The offers that are valid on the device's date; cached ones may have expired since. */
   offers: BankOffer[] | undefined;
   offersQuery: UseQueryResult;
-};
+}
 
 export function useValidOffers(): ValidOffers {
   const today = useToday();

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { Image } from 'expo-image';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +22,6 @@ import {
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const showToast = useToast();
   const { name, contactEmail } = useAssociation();
 

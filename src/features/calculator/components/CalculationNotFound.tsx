@@ -1,11 +1,10 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/ui';
 
 export function CalculationNotFound(): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <EmptyState
       icon="bookmark-outline"

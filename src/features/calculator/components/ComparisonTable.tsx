@@ -5,7 +5,10 @@ import { ListGroup, Text } from '@/ui';
 import type { Estimate } from '../estimate';
 import { ComparisonRow } from './ComparisonRow';
 
-type ComparisonTableProps = { estimate: Estimate; onSelect: (offerId: string) => void };
+interface ComparisonTableProps {
+  estimate: Estimate;
+  onSelect: (offerId: string) => void;
+}
 
 export function ComparisonTable({ estimate, onSelect }: ComparisonTableProps): ReactNode {
   const { t } = useTranslation();

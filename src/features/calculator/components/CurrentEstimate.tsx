@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '@/api';
@@ -15,7 +15,6 @@ export function CurrentEstimate({
   children: (estimate: Estimate) => ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const { state, queries } = useEstimate(useCalculatorForm().input);
 
   if (state.status === 'loading') return <EstimateSkeleton />;

@@ -4,11 +4,11 @@ import { formatRubles } from '@/lib/numberFormat';
 import { ConfirmSheet, IconButton, useToast } from '@/ui';
 import { useSavedCalculations, type SavedCalculation } from '../savedCalculations';
 
-type DeleteButtonProps = {
+interface DeleteButtonProps {
   calculation: SavedCalculation;
   onDeleted?: () => void;
   className?: string;
-};
+}
 
 /** Deletes a saved calculation after a confirmation. */
 export function DeleteButton({ calculation, onDeleted, className }: DeleteButtonProps): ReactNode {

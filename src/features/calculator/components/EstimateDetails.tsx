@@ -18,7 +18,10 @@ import { SchemeNote } from './SchemeNote';
 import { ShareButton } from './ShareButton';
 import { StatusCard } from './StatusCard';
 
-type EstimateDetailsProps = { estimate: Estimate; onEditSavings: () => void };
+interface EstimateDetailsProps {
+  estimate: Estimate;
+  onEditSavings: () => void;
+}
 
 /** Memoized, so that a keystroke re-renders only the form. */
 export const EstimateDetails = memo(function EstimateDetails({

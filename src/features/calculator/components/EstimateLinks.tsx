@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRubles } from '@/lib/numberFormat';
@@ -10,7 +10,6 @@ import { useProfileDates } from '../useProfileDates';
 
 export function EstimateLinks({ estimate }: { estimate: Estimate }): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const { calculation, participant, rankedOffers } = estimate;
   const profileDates = useProfileDates(calculation);
   // The catalog calculates from the profile, so a budget waits here until the dates are saved.

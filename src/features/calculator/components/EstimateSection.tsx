@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/ui';
@@ -7,11 +7,11 @@ import { EstimateDetails } from './EstimateDetails';
 import { EstimateSkeleton } from './EstimateSkeleton';
 import { StatusCard } from './StatusCard';
 
-type EstimateSectionProps = {
+interface EstimateSectionProps {
   state: EstimateState;
   onRetry: () => void;
   onEditSavings: () => void;
-};
+}
 
 /** What follows the calculator's form in each state. */
 export function EstimateSection({
@@ -20,7 +20,6 @@ export function EstimateSection({
   onEditSavings,
 }: EstimateSectionProps): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
 
   switch (state.status) {
     case 'ready':

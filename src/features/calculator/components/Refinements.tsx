@@ -5,11 +5,11 @@ import { useProfile } from '@/features/profile';
 import { Badge, Icon, SwitchRow, Text } from '@/ui';
 import { KnownSavingsField } from './KnownSavingsField';
 
-type RefinementsProps = {
+interface RefinementsProps {
   isExpanded: boolean;
   onToggle: () => void;
   savingsInputRef: Ref<TextInput>;
-};
+}
 
 /** The optional inputs, which are stored in the profile. */
 export function Refinements({

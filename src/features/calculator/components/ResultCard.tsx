@@ -8,13 +8,13 @@ import type { Calculation } from '../savedCalculations';
 import { FundingBreakdown } from './FundingBreakdown';
 import { MonthlyPaymentNotice } from './MonthlyPaymentNotice';
 
-type ResultCardProps = {
+interface ResultCardProps {
   calculation: Calculation;
   /** Shown under the own funds. */
   explanation?: ReactNode;
   /** Shown under the breakdown. */
   savingsNote?: ReactNode;
-};
+}
 
 export function ResultCard({ calculation, explanation, savingsNote }: ResultCardProps): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useToast } from '@/ui';
@@ -7,7 +7,6 @@ import { isSavedCopy, useSavedCalculations, type Calculation } from '../savedCal
 /** Saves `calculation` once, and afterwards opens the saved copy. */
 export function SaveButton({ calculation }: { calculation: Calculation }): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const showToast = useToast();
   const { calculations, saveCalculation } = useSavedCalculations();
   const savedCopy = calculations.find((saved) => isSavedCopy(saved, calculation));

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +17,6 @@ export function SavedCalculationCard({
   calculation: SavedCalculation;
 }): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const today = useToday();
 
   // The delete button is the card's sibling: screen readers cannot reach a nested button.

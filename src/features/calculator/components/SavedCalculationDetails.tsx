@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDateInput } from '@/lib/dateInput';
@@ -27,7 +27,6 @@ export function SavedCalculationDetails({
   calculation: SavedCalculation;
 }): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const { updateForm } = useCalculatorForm();
   const { state } = useEstimate(calculation);
   const { id, priceRub, ownFundsRub, bankOfferId } = calculation;

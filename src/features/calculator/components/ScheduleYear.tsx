@@ -53,7 +53,10 @@ function AmountsRow({ period, shortPeriod = period, amounts, weight }: AmountsRo
   );
 }
 
-type ScheduleYearProps = { paymentYear: PaymentYear; isInitiallyExpanded: boolean };
+interface ScheduleYearProps {
+  paymentYear: PaymentYear;
+  isInitiallyExpanded: boolean;
+}
 
 /** A year's closing debt, which expands to its monthly payments. */
 export function ScheduleYear({ paymentYear, isInitiallyExpanded }: ScheduleYearProps): ReactNode {

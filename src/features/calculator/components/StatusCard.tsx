@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Card, IconTile, Text, type Action, type IconName, type Intent } from '@/ui';
 
-type StatusCardProps = {
+interface StatusCardProps {
   icon: IconName;
   intent?: Intent;
   title: string;
   message: string;
   action?: Action;
-};
+}
 
 /** Says what the calculation or the catalog still needs, with the action that supplies it. */
 export function StatusCard({ icon, intent, title, message, action }: StatusCardProps): ReactNode {

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useValidOffers } from '@/features/offers';
@@ -12,7 +12,6 @@ import { CurrentEstimate } from '../components/CurrentEstimate';
 
 export function BankComparisonScreen(): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const today = useToday();
   const { dataUpdatedAt } = useValidOffers().offersQuery;
 

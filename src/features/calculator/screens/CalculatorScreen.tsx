@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation, useRouter } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -16,11 +16,10 @@ import { useEstimate } from '../useEstimate';
 
 const RECALCULATION_DELAY_MS = 200;
 
-type RouteParams = { priceRub?: string; offerId?: string };
+type RouteParams = Partial<Record<'priceRub' | 'offerId', string>>;
 
 export function CalculatorScreen(): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const navigation = useNavigation<{ setParams: (params: RouteParams) => void }>();
   const { priceRub, offerId } = useLocalSearchParams<RouteParams>();
   const form = useCalculatorForm();

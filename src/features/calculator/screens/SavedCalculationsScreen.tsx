@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, ScrollBody, StackHeader } from '@/ui';
@@ -7,7 +7,6 @@ import { useSavedCalculations } from '../savedCalculations';
 
 export function SavedCalculationsScreen(): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const { calculations } = useSavedCalculations();
 
   return (

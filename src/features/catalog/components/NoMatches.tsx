@@ -23,8 +23,9 @@ export function NoMatches({ filters, compact = false }: NoMatchesProps): ReactNo
   const title = t('catalog.noMatches.title');
   const message = t(`catalog.noMatches.${getLikelyCause(filters.criteria)}`);
   const action = { label: t('catalog.noMatches.reset'), onPress: filters.resetFilters };
-  if (!compact)
+  if (!compact) {
     return <EmptyState icon="search-outline" title={title} message={message} action={action} />;
+  }
   return (
     <Card>
       <Text variant="subtitle" accessibilityRole="header">

@@ -19,8 +19,9 @@ export function PropertyGallery({ photoPaths, width, height }: PropertyGalleryPr
     uri: getPhotoUrl(path, 'full'),
     previewUri: getPhotoUrl(path, 'card'),
   }));
-  if (photos.length === 0)
+  if (photos.length === 0) {
     return <Photo uri={null} fallbackIcon="business-outline" style={{ width, height }} />;
+  }
 
   return (
     <View>

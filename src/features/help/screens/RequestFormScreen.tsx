@@ -9,7 +9,7 @@ import { getRequestHref } from '../routes';
 import { findItem } from '../store/listRecords';
 import { requestDraftsRecord, type RequestDraft } from '../store/records';
 
-type FormParams = { type?: string; propertyId?: string; draftId?: string };
+type FormParams = Partial<Record<'type' | 'propertyId' | 'draftId', string>>;
 
 export function RequestFormScreen(): ReactNode {
   const params = useLocalSearchParams<FormParams>();

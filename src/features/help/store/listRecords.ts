@@ -1,6 +1,8 @@
 import type { RecordDefinition, UserStore } from '@/storage';
 
-type Identified = { id: string };
+interface Identified {
+  id: string;
+}
 
 export function findById<Item extends Identified>(
   items: Item[],

@@ -17,8 +17,9 @@ export async function refreshSentRequests({ api, store }: SyncDependencies): Pro
     const copyAtStart = store.readRecord(sentRequestsRecord);
     const requests = await getResponseBody(api.GET('/help-requests'));
     // A list that the server read before a concurrent write would undo that write.
-    if (store.readRecord(sentRequestsRecord) === copyAtStart)
+    if (store.readRecord(sentRequestsRecord) === copyAtStart) {
       return replaceSentRequests(store, requests);
+    }
   }
 }
 

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,6 @@ import { Card, Icon, Text } from '@/ui';
 
 export function ProfileCard(): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const { name } = useProfile().profile;
   const subtitle = useMembershipText() ?? t('more.profile.prompt');
   const [initial] = name;

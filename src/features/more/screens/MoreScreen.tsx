@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSavedCalculationCount } from '@/features/calculator';
@@ -9,7 +9,6 @@ import { ProfileCard } from '../components/ProfileCard';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const calculationCount = useSavedCalculationCount();
   const favoriteCount = useFavoriteCount();
 

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, StackHeader } from '@/ui';
@@ -6,7 +6,6 @@ import { EmptyState, Screen, StackHeader } from '@/ui';
 /** Shown for a link that matches no route. */
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <Screen>
       <StackHeader title={t('about.appName')} />

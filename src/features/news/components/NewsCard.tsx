@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePhotoUrl } from '@/api';
@@ -14,7 +14,6 @@ interface NewsCardProps {
 }
 
 export function NewsCard({ item, featured = false }: NewsCardProps): ReactNode {
-  const router = useRouter();
   const getPhotoUrl = usePhotoUrl();
   const date = formatDate(item.publishedAt, useToday());
   const imageUrl = item.imageUrl === null ? null : getPhotoUrl(item.imageUrl, 'card');

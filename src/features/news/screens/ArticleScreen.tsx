@@ -1,5 +1,5 @@
 import { createURL } from 'expo-linking';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner, QueryContent } from '@/api';
@@ -15,7 +15,6 @@ function shareArticle({ id, title, summary }: NewsItem): void {
 
 export function ArticleScreen(): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const newsQuery = useNewsQuery();
   const itemQuery = useNewsItemQuery(id);

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +11,6 @@ import type { BankOffer } from '../offerRules';
 
 export function OfferCard({ offer }: { offer: BankOffer }): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const today = useToday();
   const { id, bankName, program, validFrom, validTo } = offer;
   const rate = formatPercent(offer.ratePct);

@@ -18,8 +18,9 @@ export function LookupNumberField({
 
   function getErrorText(): string | undefined {
     if (errorCode === undefined) return undefined;
-    if (errorCode === 'required' || errorCode === 'invalid_format')
+    if (errorCode === 'required' || errorCode === 'invalid_format') {
       return t(`profile.${name}.${errorCode}`);
+    }
     return t(`profile.${name}.invalid_length`, {
       min: MIN_LOOKUP_NUMBER_LENGTH,
       max: MAX_LOOKUP_NUMBER_LENGTH,

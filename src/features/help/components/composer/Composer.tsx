@@ -114,9 +114,11 @@ export function Composer({ requestId, messages }: ComposerProps): ReactNode {
 
 function getLimitError(t: TFunction, { text, attachments }: ReplyContent): string | null {
   const length = countCodePoints(text.trim());
-  if (length > MAX_TEXT_LENGTH)
+  if (length > MAX_TEXT_LENGTH) {
     return t('help.composer.longText', { length, max: MAX_TEXT_LENGTH });
-  if (attachments.length > MAX_FILES_PER_REPLY)
+  }
+  if (attachments.length > MAX_FILES_PER_REPLY) {
     return t('help.composer.tooManyFiles', { maxCount: MAX_FILES_PER_REPLY });
+  }
   return null;
 }

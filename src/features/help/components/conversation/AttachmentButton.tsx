@@ -36,8 +36,9 @@ export function AttachmentButton({
   const download = useMutation({
     mutationFn: async () => {
       // The system can evict a cached copy at any time.
-      if (attachmentFiles.findFileUri(file) === null)
+      if (attachmentFiles.findFileUri(file) === null) {
         await downloadAttachment(dependencies, requestId, file);
+      }
     },
     onError: () => showToast(t('help.attachments.downloadFailed'), { intent: 'error' }),
   });

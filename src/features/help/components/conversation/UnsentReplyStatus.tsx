@@ -39,8 +39,9 @@ export function UnsentReplyStatus({ reply, hasComposer }: UnsentReplyStatusProps
 
   function getStatusText(): string {
     if (refusal) return t(`help.conversation.refusals.${getRefusalReason(refusal)}`);
-    if (isUploading)
+    if (isUploading) {
       return t('help.conversation.uploading', { percent: Math.floor(progress * 100) });
+    }
     return t(progress === null ? 'help.conversation.queued' : 'help.conversation.sending');
   }
 
