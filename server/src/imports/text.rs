@@ -3,18 +3,26 @@
 use std::borrow::Cow;
 
 use chardetng::{EncodingDetector, Iso2022JpDetection, Utf8Detection};
+use encoding_rs::Encoding;
 use unicode_normalization::UnicodeNormalization;
 
 use super::Rejection;
 
 /// Detection is far slower than decoding, so it reads only a prefix.
 const DETECTION_PREFIX_BYTES: usize = 64 * 1024;
+const DECODING_CHUNK_BYTES: usize = 64 * 1024;
 
 pub fn decode_text(bytes: &[u8]) -> Result<Cow<'_, str>, Rejection> {
     let prefix = &bytes[..bytes.len().min(DETECTION_PREFIX_BYTES)];
     let mut detector = EncodingDetector::new(Iso2022JpDetection::Deny);
     detector.feed(prefix, prefix.len() == bytes.len());
     let encoding = detector.guess(Some(b"ru"), Utf8Detection::Allow);
+    if encoding.is_single_byte() && Encoding::for_bom(bytes).is_none() {
+        // One `decode` call would allocate the worst case, three times the size of the file.
+        let chunks = bytes.chunks(DECODING_CHUNK_BYTES);
+        let texts = chunks.map(|chunk| encoding.decode_without_bom_handling(chunk).0);
+        return Ok(Cow::Owned(texts.collect()));
+    }
     match encoding.decode(bytes) {
         (text, _, false) => Ok(text),
         (_, _, true) => Err(Rejection::UndecodableText),
@@ -48,6 +56,13 @@ mod tests {
     #[test]
     fn decodes_windows_1251() {
         let (bytes, _, _) = encoding_rs::WINDOWS_1251.encode(TEXT);
+        assert_eq!(decode_text(&bytes).unwrap(), TEXT);
+    }
+
+    #[test]
+    fn decodes_utf_16_by_its_byte_order_mark() {
+        let text = format!("\u{feff}{TEXT}");
+        let bytes: Vec<u8> = text.encode_utf16().flat_map(u16::to_le_bytes).collect();
         assert_eq!(decode_text(&bytes).unwrap(), TEXT);
     }
 
