@@ -21,5 +21,6 @@ mod properties;
 mod property_input;
 mod rate_limits;
 mod regions;
+mod stored_database;
 mod support;
 mod validation;

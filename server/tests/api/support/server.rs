@@ -40,7 +40,8 @@ impl TestServer {
         Self::start_instance(self.database.clone(), self.directory.clone(), settings).await
     }
 
-    async fn start_instance(
+    /// Starts a server on a migrated `database`, with its file store in `directory`.
+    pub async fn start_instance(
         database: Arc<TestDatabase>,
         directory: Arc<TempDir>,
         overrides: &[(&str, &str)],
