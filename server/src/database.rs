@@ -5,7 +5,7 @@ use std::time::Duration;
 use anyhow::{Context, anyhow, ensure};
 use sqlx::migrate::{MigrateDatabase, Migration, Migrator};
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
-use sqlx::{Connection, PgConnection, PgPool, Postgres};
+use sqlx::{Connection, Executor, PgConnection, PgPool, Postgres, SqlStr};
 
 use crate::settings::DatabaseSettings;
 
@@ -16,6 +16,7 @@ const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
 /// A connection that was used more recently is handed out without the round trip of a ping.
 const MAX_IDLE_TIME_WITHOUT_PING: Duration = Duration::from_secs(1);
+const ABANDONED_QUERY_TIMEOUT: Duration = Duration::from_secs(2);
 const SQLSTATE_UNKNOWN_DATABASE: &str = "3D000";
 const SQLSTATE_UNKNOWN_TABLE: &str = "42P01";
 
@@ -41,7 +42,19 @@ pub async fn connect_pool(settings: &DatabaseSettings) -> anyhow::Result<PgPool>
                 Ok(true)
             })
         })
+        .after_release(|connection, _| Box::pin(wait_for_abandoned_query(connection)))
         .connect_lazy_with(options))
+}
+
+/// Fails if a query whose caller timed out still has no result, so that the pool closes the
+/// connection. The pool itself would wait without a limit and keep the connection's slot.
+async fn wait_for_abandoned_query(connection: &mut PgConnection) -> sqlx::Result<bool> {
+    // Unlike a ping, preparing a cached statement takes no round trip on an idle connection.
+    let statement = connection.prepare(SqlStr::from_static("SELECT 1"));
+    tokio::time::timeout(ABANDONED_QUERY_TIMEOUT, statement)
+        .await
+        .map_err(std::io::Error::from)??;
+    Ok(true)
 }
 
 /// Creates the database at `database_url` if it is missing and applies pending migrations.

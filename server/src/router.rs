@@ -1,13 +1,14 @@
 //! Route registration, shared by the HTTP server and the OpenAPI document.
 
 use axum::Router;
+use axum::middleware::from_fn;
 use utoipa::OpenApi;
 use utoipa::openapi::security::{ApiKey, ApiKeyValue, SecurityScheme};
 use utoipa::openapi::{Content, Ref, ResponseBuilder};
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::error::{Error, PROBLEM_CONTENT_TYPE, Problem};
-use crate::http::middleware;
+use crate::http::{limit_handler_time, middleware};
 use crate::state::AppState;
 
 #[derive(OpenApi)]
@@ -29,6 +30,7 @@ fn create_api_routes() -> OpenApiRouter<AppState> {
 
 pub fn create_router(state: AppState) -> Router {
     let routes = Router::from(create_api_routes())
+        .layer(from_fn(limit_handler_time))
         .merge(crate::map::create_routes())
         .merge(crate::back_office::create_router(&state))
         .fallback(async || Error::RouteNotFound)

@@ -49,8 +49,9 @@ impl Validate for NewHelpRequest {
         errors.check_text("text", &mut self.text, text_length);
         errors.check_optional_text("propertyId", &mut self.property_id, MAX_PROPERTY_ID_LENGTH);
         if let Some(consented_at) = self.consented_at {
-            // A phone's clock can be wrong, so every year that RFC 3339 can express is accepted.
-            errors.check_range("consentedAt", consented_at.year(), 1..=9999);
+            // A phone's clock can be wrong, so any year of RFC 3339 is accepted except the last,
+            // whose leap second would be stored as year 10000.
+            errors.check_range("consentedAt", consented_at.year(), 1..=9998);
         }
     }
 }

@@ -19,6 +19,7 @@ pub enum ProxyMode {
 pub struct TcpProxy {
     pub address: SocketAddr,
     mode: watch::Sender<ProxyMode>,
+    stall: watch::Sender<()>,
 }
 
 impl TcpProxy {
@@ -29,17 +30,20 @@ impl TcpProxy {
         let proxy = Self {
             address: listener.local_addr().unwrap(),
             mode: watch::Sender::new(mode),
+            stall: watch::Sender::new(()),
         };
-        let mode = proxy.mode.clone();
+        let (mode, stall) = (proxy.mode.clone(), proxy.stall.clone());
         tokio::spawn(async move {
             while let Ok((client, _)) = listener.accept().await {
-                let mut mode = mode.subscribe();
+                let (mut mode, mut stall) = (mode.subscribe(), stall.subscribe());
                 let connection = serve_connection(client, upstream_address.clone(), *mode.borrow());
                 tokio::spawn(async move {
+                    tokio::pin!(connection);
                     tokio::select! {
                         biased;
                         _ = mode.changed() => {}
-                        _ = connection => {}
+                        _ = stall.changed() => std::future::pending().await,
+                        _ = &mut connection => {}
                     }
                 });
             }
@@ -50,6 +54,11 @@ impl TcpProxy {
     /// Also closes all open connections.
     pub fn set_mode(&self, mode: ProxyMode) {
         self.mode.send_replace(mode);
+    }
+
+    /// Stops forwarding on the open connections without closing them. New ones are not affected.
+    pub fn stall_open_connections(&self) {
+        self.stall.send_replace(());
     }
 }
 
