@@ -1,4 +1,6 @@
 export type { Affordability } from './affordability';
+export { ProfileDatesForm } from './components/ProfileDatesForm';
+export { isKnownSavingsMissing } from './participant';
 export { savedCalculationsRecord, useSavedCalculationCount } from './savedCalculations';
 export { BankComparisonScreen } from './screens/BankComparisonScreen';
 export { CalculatorScreen } from './screens/CalculatorScreen';

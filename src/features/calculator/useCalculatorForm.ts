@@ -18,10 +18,14 @@ const formSchema = z.object({
   birthDate: typedDateSchema,
   entryDate: typedDateSchema,
   offerId: z.nullable(z.string()),
+  /** The property that the price was taken from. */
+  property: z.optional(z.object({ id: z.string(), name: z.string() })),
 });
 
+type StoredForm = z.infer<typeof formSchema>;
+
 /** The form is a stored record because several screens share it and it survives a relaunch. */
-export const formRecord: RecordDefinition<z.infer<typeof formSchema>> = {
+export const formRecord: RecordDefinition<StoredForm> = {
   key: 'calculatorForm',
   schema: formSchema,
   defaultValue: { price: '', birthDate: null, entryDate: null, offerId: null },
@@ -31,7 +35,8 @@ export interface CalculatorForm {
   texts: FieldTexts;
   fields: ParsedFields;
   input: EstimateInput;
-  updateForm: (changes: Partial<FieldTexts & { offerId: string | null }>) => void;
+  property: StoredForm['property'];
+  updateForm: (changes: Partial<FieldTexts & Pick<StoredForm, 'offerId' | 'property'>>) => void;
 }
 
 /** Returns the typed text, unless the profile's date has changed since it was typed. */
@@ -60,7 +65,7 @@ export function useCalculatorForm(): CalculatorForm {
       entryDate: fields.entryDate.value,
       bankOfferId: form.offerId,
     };
-    return { texts, fields, input };
+    return { texts, fields, input, property: form.property };
   }, [form, profileBirthDate, profileEntryDate, today]);
 
   const updateForm = useCallback<CalculatorForm['updateForm']>(

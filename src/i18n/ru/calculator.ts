@@ -5,6 +5,7 @@ const form = {
     invalid_format: 'Введите сумму цифрами',
     out_of_range: 'Укажите сумму от {{min}} до {{max}}',
   },
+  openProperty: 'Открыть новостройку: {{name}}',
   birthDate: 'Дата рождения',
   entryDate: 'Дата включения в НИС',
   entryDateShort: 'Включение в НИС',
@@ -46,7 +47,7 @@ const status = {
   },
   savingsRequired: {
     title: 'Укажите сумму накоплений',
-    message: 'После первой покупки их нельзя оценить по стажу: прежние взносы уже потрачены.',
+    message: 'При повторной покупке их нельзя оценить по стажу: прежние взносы уже потрачены.',
     action: 'Указать накопления',
   },
   noEligibleOffers: {
@@ -89,7 +90,8 @@ const result = {
   },
   eligibility: {
     title: 'Право на кредит появляется через {{duration}} участия\u00A0в\u00A0НИС',
-    message: 'У вас — с {{date}}\u00A0года. Расчёт сделан на\u00A0сегодня.',
+    message:
+      'У вас — с {{date}}\u00A0года; участникам боевых действий ждать не нужно. Расчёт сделан на\u00A0сегодня.',
   },
 } as const;
 
@@ -192,6 +194,7 @@ export const calculator = {
   share: 'Поделиться расчётом',
   shareTitle: 'Расчёт военной ипотеки на {{date}} года',
   shareSource: 'Приложение «Дом в строю»',
+  requestHelp: { title: 'Помощь с оформлением', subtitle: 'Бесплатно, до самой сделки' },
   form,
   status,
   result,

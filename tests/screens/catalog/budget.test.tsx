@@ -1,5 +1,6 @@
 import { pressButton, screen, userEvent } from '../../support';
 import { profileRecord } from '@/features/profile';
+import { enterText } from '../../support/calculator';
 import {
   birchGrove,
   createCatalogPhone,
@@ -21,14 +22,46 @@ async function enterOwnFunds(text) {
   await userEvent.paste(screen.getByLabelText('Собственные средства'), text);
 }
 
-test('without dates, one prompt leads to the profile', async () => {
+async function enterDates() {
+  await enterText('Дата рождения', participantProfile.birthDate);
+  await enterText('Дата включения в НИС', participantProfile.entryDate);
+}
+
+test('dates entered at the prompt put own funds on the cards', async () => {
   const { phone } = await createCatalogPhone();
   await phone.launchApp();
 
   await pressButton('Сколько придётся доплатить?');
+  await enterDates();
+  await pressButton('Сохранить даты');
 
-  expect(screen).toHavePathname('/profile');
+  expect(await screen.findByText('Доплата от 656 803 ₽')).toBeOnTheScreen();
 });
+
+test('the prompt starts with the dates typed in the calculator', async () => {
+  const { phone } = await createCatalogPhone();
+  await phone.launchApp('/calculator');
+  await enterDates();
+  await phone.launchApp('/');
+
+  await pressButton('Сколько придётся доплатить?');
+  await pressButton('Сохранить даты');
+
+  expect(phone.readRecord(profileRecord)).toEqual(participantProfile);
+});
+
+test.each(['/', `/property/${lindenPark.id}`])(
+  'the prompt at %s leads a repeat buyer without savings to the calculator',
+  async (url) => {
+    const { phone } = await createCatalogPhone();
+    phone.writeRecord(profileRecord, { ...participantProfile, isRepeatBuyer: true });
+    await phone.launchApp(url);
+
+    await pressButton('Сколько придётся доплатить?');
+
+    expect(await screen.findByText(/^Нужна для повторной покупки/)).toBeOnTheScreen();
+  },
+);
 
 test('with dates, cards show own funds in place of the prompt', async () => {
   await launchAsParticipant();
@@ -79,14 +112,15 @@ test('the budget can be turned off', async () => {
   await expectCards([birchGrove, lindenPark, riverTower]);
 });
 
-test('without dates, the budget sheet asks for them', async () => {
+test('without dates, the budget sheet asks for them first', async () => {
   const { phone } = await createCatalogPhone();
   await phone.launchApp();
 
   await pressButton('Бюджет');
-  await pressButton('Указать даты');
+  await enterDates();
+  await pressButton('Сохранить даты');
 
-  expect(screen).toHavePathname('/profile');
+  expect(await screen.findByLabelText('Ваш бюджет: 4 193 197 ₽')).toBeOnTheScreen();
 });
 
 test('without offers, the budget sheet leads to the calculator', async () => {

@@ -158,3 +158,14 @@ test('the filters survive a visit to the calculator through a property', async (
 
   await expectCards([lindenPark]);
 });
+
+test('the selected region survives a relaunch', async () => {
+  const { phone } = await createCatalogPhone();
+  await phone.launchApp();
+  await pressButton('Регион: Все регионы');
+  await pressControl('radio', 'Краснодарский край');
+
+  await phone.launchApp();
+
+  await expectCards([lindenPark, birchGrove]);
+});

@@ -47,3 +47,11 @@ test("the request button opens the form with the guide's type", async () => {
 
   expect(await screen.findByRole('button', { name: 'Повторная' })).toBeSelected();
 });
+
+test('the repeat guide opens the calculator for a repeat purchase', async () => {
+  await launchWithFakeServer('/guides/repeat');
+
+  await pressButton('Рассчитать ипотеку');
+
+  expect(await screen.findByText(/^Нужна для повторной покупки/)).toBeOnTheScreen();
+});

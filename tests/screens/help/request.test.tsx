@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import {
   buildHelpRequest,
   buildReply,
@@ -95,6 +96,20 @@ test('deleting a closed request deletes it on the server', async () => {
   await pressButton('Удалить');
 
   await waitFor(() => expect(server.data.helpRequests).toEqual([]));
+});
+
+test('a request that is being deleted is not reported as missing', async () => {
+  const request = buildHelpRequest({ state: 'closed' });
+  const { server } = await openRequest(request);
+  server.setFault('/help-requests/', faults.stall);
+  // The screen stays open, as it does during the back transition.
+  jest.spyOn(router, 'back').mockImplementationOnce(() => {});
+
+  await pressButton('Удалить обращение');
+  await pressButton('Удалить');
+
+  expect(screen).toHavePathname(`/help-requests/${request.id}`);
+  expect(screen.queryByText('Обращение не найдено')).toBeNull();
 });
 
 test('a request that does not exist leads back to the list', async () => {

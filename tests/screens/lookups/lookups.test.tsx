@@ -94,6 +94,16 @@ test("another number can replace the profile's", async () => {
   expect(phone.readRecord(profileRecord).certificateNumber).toBe('2611-00012345');
 });
 
+test('a number can be saved while there is no connection', async () => {
+  const { server, phone } = await openLookup();
+  server.setFault('/lookups', faults.offline);
+  await submitNumber();
+
+  await pressButton('Сохранить номер в профиле');
+
+  expect(phone.readRecord(profileRecord).certificateNumber).toBe('2611-00012345');
+});
+
 test.each([
   ['serverError', 'Сервис временно недоступен'],
   ['proxyNotFound', 'Сервис временно недоступен'],

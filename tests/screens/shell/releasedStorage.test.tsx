@@ -2,6 +2,7 @@ import { createFakeServer, createPhone, screen } from '../../support';
 import { savedCalculationsRecord } from '@/features/calculator/savedCalculations';
 import { formRecord } from '@/features/calculator/useCalculatorForm';
 import { favoritesRecord } from '@/features/catalog/favorites';
+import { selectedRegionRecord } from '@/features/catalog/useSelectedRegion';
 import * as helpRecords from '@/features/help/store/records';
 import { profileRecord } from '@/features/profile';
 import fixture from '../../fixtures/phone-storage-1.0.0.json';
@@ -9,6 +10,7 @@ import fixture from '../../fixtures/phone-storage-1.0.0.json';
 const DEFINITIONS = [
   profileRecord,
   favoritesRecord,
+  selectedRegionRecord,
   formRecord,
   savedCalculationsRecord,
   ...Object.values(helpRecords),

@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDuration } from '@/features/offers';
 import { MONTHS_PER_YEAR } from '@/lib/calendarDate';
 import { formatFullDate } from '@/lib/dateFormat';
-import { Card, Notice, SectionTitle } from '@/ui';
+import { Card, ListGroup, ListRow, Notice, SectionTitle } from '@/ui';
 import type { Estimate } from '../estimate';
 import { getPendingEligibilityDate } from '../participant';
 import { useProfileDates } from '../useProfileDates';
@@ -20,12 +21,15 @@ import { StatusCard } from './StatusCard';
 
 interface EstimateDetailsProps {
   estimate: Estimate;
+  /** The property that a help request is about. */
+  propertyId: string | undefined;
   onEditSavings: () => void;
 }
 
 /** Memoized, so that a keystroke re-renders only the form. */
 export const EstimateDetails = memo(function EstimateDetails({
   estimate,
+  propertyId,
   onEditSavings,
 }: EstimateDetailsProps): ReactNode {
   const { t } = useTranslation();
@@ -67,6 +71,15 @@ export const EstimateDetails = memo(function EstimateDetails({
         <SaveButton calculation={calculation} />
         <ShareButton calculation={calculation} />
       </View>
+      <ListGroup leading="tile">
+        <ListRow
+          prominent
+          icon="chatbubbles-outline"
+          title={t('calculator.requestHelp.title')}
+          subtitle={t('calculator.requestHelp.subtitle')}
+          onPress={() => router.push({ pathname: '/help-requests/new', params: { propertyId } })}
+        />
+      </ListGroup>
       <SectionTitle title={t('calculator.notes.title')} />
       <Card className="gap-4">
         <SchemeNote topic="costs" />

@@ -9,6 +9,7 @@ import { StatusCard } from './StatusCard';
 
 interface EstimateSectionProps {
   state: EstimateState;
+  propertyId: string | undefined;
   onRetry: () => void;
   onEditSavings: () => void;
 }
@@ -16,6 +17,7 @@ interface EstimateSectionProps {
 /** What follows the calculator's form in each state. */
 export function EstimateSection({
   state,
+  propertyId,
   onRetry,
   onEditSavings,
 }: EstimateSectionProps): ReactNode {
@@ -23,7 +25,13 @@ export function EstimateSection({
 
   switch (state.status) {
     case 'ready':
-      return <EstimateDetails estimate={state.estimate} onEditSavings={onEditSavings} />;
+      return (
+        <EstimateDetails
+          estimate={state.estimate}
+          propertyId={propertyId}
+          onEditSavings={onEditSavings}
+        />
+      );
     case 'loading':
       return <EstimateSkeleton />;
     case 'incomplete':

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAffordability, type Affordability } from '@/features/calculator';
+import { ProfileDatesForm, useAffordability, type Affordability } from '@/features/calculator';
 import { parseAmountInput } from '@/lib/amountInput';
 import { formatInteger, formatRubles } from '@/lib/numberFormat';
 import { Button, KeyValueRow, MoneyField, Sheet, Text } from '@/ui';
@@ -85,17 +85,22 @@ function BudgetForm({ affordability, ownFundsRub, onChange }: BudgetFormProps): 
 
 function BudgetUnavailable({ onClose }: Pick<BudgetSheetProps, 'onClose'>): ReactNode {
   const { t } = useTranslation();
-  const hasDates = useHasProfileDates();
+  if (!useHasProfileDates()) {
+    return (
+      <>
+        <Text tone="onSurfaceVariant">{t('catalog.budget.needsDates')}</Text>
+        <ProfileDatesForm />
+      </>
+    );
+  }
   return (
     <>
-      <Text tone="onSurfaceVariant">
-        {t(hasDates ? 'catalog.budget.unavailable' : 'catalog.budget.needsDates')}
-      </Text>
+      <Text tone="onSurfaceVariant">{t('catalog.budget.unavailable')}</Text>
       <Button
-        label={t(hasDates ? 'catalog.budget.openCalculator' : 'catalog.budget.enterDates')}
+        label={t('catalog.budget.openCalculator')}
         onPress={() => {
           onClose();
-          router.navigate(hasDates ? '/calculator' : '/profile');
+          router.navigate('/calculator');
         }}
         className="mt-1"
       />

@@ -72,7 +72,7 @@ export function FilterBar({ filters, index }: FilterBarProps): ReactNode {
         noRegionLabel={t('catalog.allRegions')}
         counts={regionCounts}
         selectedCode={regionCode}
-        onSelect={(selectedCode) => updateCriteria({ regionCode: selectedCode })}
+        onSelect={filters.setRegionCode}
         onClose={() => setOpenSheet(null)}
       />
       <BudgetSheet

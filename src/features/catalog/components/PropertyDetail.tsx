@@ -16,7 +16,7 @@ import { radii } from '@/theme';
 import { ActionBar, Button, Notice, SectionTitle, Text } from '@/ui';
 import { useProperties, type Flat, type Property } from '../queries';
 import { BenefitSection } from './BenefitSection';
-import { DatesPrompt } from './DatesPrompt';
+import { OwnFundsPrompt } from './OwnFundsPrompt';
 import { DeveloperSection } from './DeveloperSection';
 import { FlatSelector } from './FlatSelector';
 import { PropertyGallery } from './PropertyGallery';
@@ -55,7 +55,7 @@ export function PropertyDetail({ property }: { property: Property }): ReactNode 
         <Text variant="caption" tone="onSurfaceSubtle" className="-mt-1 px-1">
           {t('catalog.property.pricesDate', { date: formatDate(property.updatedAt, today) })}
         </Text>
-        {affordability === null && <DatesPrompt />}
+        {affordability === null && <OwnFundsPrompt />}
         <BenefitSection property={property} priceRub={priceRub} />
         <DeveloperSection property={property} />
       </GalleryScrollView>
@@ -66,7 +66,7 @@ export function PropertyDetail({ property }: { property: Property }): ReactNode 
           onPress={() =>
             router.navigate({
               pathname: '/help-requests/new',
-              params: { type: 'mortgage', propertyId: property.id },
+              params: { propertyId: property.id },
             })
           }
           className="grow"
@@ -74,7 +74,12 @@ export function PropertyDetail({ property }: { property: Property }): ReactNode 
         <Button
           label={t('catalog.property.calculate')}
           // `navigate` would push a second copy of the tabs over this screen.
-          onPress={() => router.dismissTo({ pathname: '/calculator', params: { priceRub } })}
+          onPress={() =>
+            router.dismissTo({
+              pathname: '/calculator',
+              params: { priceRub, propertyId: property.id, propertyName: property.name },
+            })
+          }
           className="grow-[3]"
         />
       </ActionBar>
@@ -106,7 +111,11 @@ function GalleryScrollView({
         scrollOffset={scrollOffset}
         contentTop={galleryHeight - radii.sheet}
       />
-      <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        keyboardShouldPersistTaps="handled"
+      >
         <Animated.View style={galleryStyle}>
           <PropertyGallery photoPaths={property.photos} width={width} height={galleryHeight} />
         </Animated.View>

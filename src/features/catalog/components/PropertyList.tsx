@@ -9,7 +9,7 @@ import { spacing } from '@/theme';
 import { RefreshControl, useBottomInset } from '@/ui';
 import { useProperties, type Property } from '../queries';
 import type { CatalogFilters } from '../useCatalogFilters';
-import { DatesPrompt } from './DatesPrompt';
+import { OwnFundsPrompt } from './OwnFundsPrompt';
 import { PropertyCard } from './PropertyCard';
 import { ResultsHeader } from './ResultsHeader';
 
@@ -58,7 +58,7 @@ export function PropertyList({
             regionName={regionsQuery.data?.find(({ code }) => code === property.regionCode)?.name}
             affordability={affordability}
           />
-          {index === 0 && affordability === null && <DatesPrompt />}
+          {index === 0 && affordability === null && <OwnFundsPrompt />}
         </View>
       )}
     />

@@ -2,6 +2,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useProfile } from '@/features/profile';
 import {
   ActionBar,
   Button,
@@ -24,9 +25,15 @@ const SECTIONS = ['steps', 'documents', 'costs'] as const;
 export function GuideScreen(): ReactNode {
   const { t } = useTranslation();
   const { type } = useLocalSearchParams<{ type: string }>();
+  const { updateProfile } = useProfile();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('steps');
   if (type !== 'mortgage' && type !== 'repeat') {
     return <Redirect href={getNewRequestHref('lawyer')} />;
+  }
+
+  function openCalculator(): void {
+    if (type === 'repeat') updateProfile({ isRepeatBuyer: true });
+    router.dismissTo('/calculator');
   }
 
   return (
@@ -50,6 +57,13 @@ export function GuideScreen(): ReactNode {
         {section === 'documents' && <DocumentChecklist type={type} />}
         {section === 'costs' && <CostList />}
         <ListGroup leading="tile">
+          <ListRow
+            prominent
+            icon="calculator-outline"
+            title={t('help.guides.calculate')}
+            subtitle={t(`help.guides.calculateHints.${type}`)}
+            onPress={openCalculator}
+          />
           <ListRow
             prominent
             icon="briefcase-outline"

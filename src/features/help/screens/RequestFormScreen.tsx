@@ -28,7 +28,7 @@ function createDraft(store: UserStore, { type, propertyId }: FormParams): Reques
   const newestDraft = store.readRecord(requestDraftsRecord).at(-1);
   return {
     id: generateUuid(),
-    type: parseRequestType(type) ?? 'mortgage',
+    type: parseRequestType(type) ?? (profile.isRepeatBuyer ? 'repeat' : 'mortgage'),
     name: profile.name || newestDraft?.name || '',
     phone: profile.phone || newestDraft?.phone || '',
     text: '',

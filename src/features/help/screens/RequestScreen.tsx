@@ -10,7 +10,7 @@ import { SentRequestView } from '../components/request/SentRequestView';
 import { useRefreshQuery, useSentRequests } from '../queries';
 import { getDraftHref, HELP_HREF } from '../routes';
 import { findById } from '../store/listRecords';
-import { requestDraftsRecord } from '../store/records';
+import { queuedDeletionsRecord, requestDraftsRecord } from '../store/records';
 
 export function RequestScreen(): ReactNode {
   const { t } = useTranslation();
@@ -18,6 +18,7 @@ export function RequestScreen(): ReactNode {
   const refreshQuery = useRefreshQuery();
   const request = findById(useSentRequests(), id);
   const draft = useRecordSelector(requestDraftsRecord, (drafts) => findById(drafts, id));
+  const deletion = useRecordSelector(queuedDeletionsRecord, (deletions) => findById(deletions, id));
   const title = request
     ? t('help.request.numberedTitle', { number: request.number })
     : t('help.request.title');
@@ -27,6 +28,8 @@ export function RequestScreen(): ReactNode {
     if (draft?.isQueued) return <QueuedRequestView draft={draft} />;
     // The server has refused the draft, and the form shows why.
     if (draft) return <Redirect href={getDraftHref(draft.id)} />;
+    // The screen of a deleted request stays visible during the back transition.
+    if (deletion) return null;
     return <MissingRequestView refreshQuery={refreshQuery} />;
   }
 

@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAssociation } from '@/features/association';
 import { formatPhone } from '@/lib/phone';
 import { copyText } from '@/native/clipboard';
 import { openDialer } from '@/native/dialer';
 import { Button, Icon, Sheet, SpringPressable, Text, useToast } from '@/ui';
+
+/** In a narrower window, enlarged text would not fit beside the call button. */
+const MIN_WIDTH_FOR_LARGE_NUMBER = 390;
 
 /** Opens the dialer with the hotline's number, or shows the number when no call starts. */
 export function HotlineCard(): ReactNode {
@@ -13,6 +16,7 @@ export function HotlineCard(): ReactNode {
   const showToast = useToast();
   const { hotlinePhone } = useAssociation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_NUMBER;
   const phoneText = formatPhone(hotlinePhone);
 
   async function callHotline(): Promise<void> {
@@ -40,7 +44,8 @@ export function HotlineCard(): ReactNode {
         </Text>
         <View className="flex-row items-center gap-2">
           <Text
-            variant="title"
+            variant={isNarrow ? 'subtitle' : 'title'}
+            weight="bold"
             tone="onBrand"
             numberOfLines={1}
             adjustsFontSizeToFit

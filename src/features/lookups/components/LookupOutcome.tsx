@@ -10,19 +10,18 @@ import { LookupSkeleton } from './LookupSkeleton';
 
 interface LookupOutcomeProps {
   query: UseQueryResult<StatusLookup>;
-  /** Also shown for an unknown number, whose record may arrive later. */
+  /** Also shown after a failed lookup, which the user will repeat later. */
   saveButton: ReactNode;
 }
 
 export function LookupOutcome({ query, saveButton }: LookupOutcomeProps): ReactNode {
   const { data: lookup, error } = query;
   if (error !== null) {
-    const isNotFound = hasErrorCode(error, 'not_found');
     return (
       <>
         <LookupErrorCard error={error} onRetry={() => query.refetch({ cancelRefetch: false })} />
-        {isNotFound && <HotlineCard />}
-        {isNotFound && saveButton}
+        {saveButton}
+        {hasErrorCode(error, 'not_found') && <HotlineCard />}
       </>
     );
   }
@@ -30,8 +29,8 @@ export function LookupOutcome({ query, saveButton }: LookupOutcomeProps): ReactN
   return (
     <>
       <LookupResultCard lookup={lookup} />
-      {getLookupProgress(lookup.kind, lookup.state).status === 'attention' && <HotlineCard />}
       {saveButton}
+      {getLookupProgress(lookup.kind, lookup.state).status === 'attention' && <HotlineCard />}
     </>
   );
 }

@@ -82,7 +82,9 @@ export const guides = {
     registration: { title: 'Госпошлина за регистрацию', amount: '4\u00a0000\u00a0₽' },
     optionalServices: { title: 'Услуги риелтора и нотариуса', amount: 'По желанию' },
   },
+  calculate: 'Рассчитать ипотеку',
+  calculateHints: { mortgage: 'Узнайте сумму доплаты', repeat: 'Для повторной покупки' },
   askLawyer: 'Остались вопросы?',
-  askLawyerHint: 'Спросите нашего юриста',
+  askLawyerHint: 'Юрист ответит бесплатно',
   requestHelp: 'Получить помощь',
 } as const;
