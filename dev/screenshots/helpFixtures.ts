@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
 import type { Schemas } from '@/api';
 import type { RequestDraft } from '@/features/help/store/records';
 import { buildAttachment, buildHelpRequest, buildReply } from '../fakeServer/helpBuilders';
 
 export function getPastTime(hoursAgo: number): string {
   return new Date(Date.now() - hoursAgo * 3_600_000).toISOString();
-}
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 export function buildDraft(overrides: Partial<RequestDraft> = {}): RequestDraft {

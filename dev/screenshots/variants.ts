@@ -34,6 +34,11 @@ export async function emulatePhone(
 
 /** Imitates the system's text size setting, which a browser does not apply to pixel sizes. */
 export async function scaleText(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate(async (scale) => {
+    globalThis.previewOverrides = { ...globalThis.previewOverrides, fontScale: scale };
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+    await new Promise(requestAnimationFrame);
+  }, fontScale);
   await page.locator('[dir="auto"], input, textarea, span').evaluateAll((elements, scale) => {
     const measurements = elements.map((element) => {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);

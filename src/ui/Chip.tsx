@@ -12,6 +12,8 @@ type ChipProps = Action & {
   icon?: IconName;
   /** Adds a chevron: the chip opens a sheet. */
   expandable?: boolean;
+  /** A longer label is truncated. */
+  maxWidth?: number;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
 };
@@ -23,6 +25,7 @@ export function Chip({
   selected = false,
   icon,
   expandable = false,
+  maxWidth = 220,
   accessibilityLabel = label,
 }: ChipProps): ReactNode {
   const tone = selected ? 'onPrimaryContainer' : 'onSurfaceVariant';
@@ -34,13 +37,14 @@ export function Chip({
         playSelectionHaptic();
         onPress();
       }}
-      className="max-w-[200px] py-1"
+      className="py-1"
     >
       <View
         className={joinClassNames(
           'min-h-9 flex-row items-center gap-1 rounded-full border px-3',
           selected ? 'border-primary bg-primary-container' : 'border-outline bg-surface',
         )}
+        style={{ maxWidth }}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Text

@@ -24,7 +24,7 @@ export function KeyValueRow({ label, value, valueTone, markerColor }: KeyValueRo
       <Text variant="label" tone="onSurfaceVariant" className="flex-1">
         {label}
       </Text>
-      <Text weight="semibold" tone={valueTone} tabular className="max-w-[65%] text-right">
+      <Text weight="semibold" tone={valueTone} className="max-w-[65%] text-right">
         {value}
       </Text>
     </View>

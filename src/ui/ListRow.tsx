@@ -48,7 +48,7 @@ export function ListRow({
         )}
       </View>
       {value !== undefined && (
-        <Text variant="label" tone="onSurfaceSubtle" tabular>
+        <Text variant="label" tone="onSurfaceSubtle">
           {value}
         </Text>
       )}

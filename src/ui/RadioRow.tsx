@@ -48,7 +48,7 @@ export function RadioRow({
         )}
       </View>
       {count !== undefined && (
-        <Text variant="label" tone="onSurfaceSubtle" tabular>
+        <Text variant="label" tone="onSurfaceSubtle">
           {count}
         </Text>
       )}

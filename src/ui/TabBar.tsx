@@ -90,7 +90,7 @@ function Tab({
           selected ? 'bg-primary-container px-3' : 'bg-surface',
         )}
       >
-        <View>
+        <View className={selected && tabBarBadge ? 'mr-1.5' : 'mr-0'}>
           {tabBarIcon?.({ focused: selected, color: colors.onSurface, size: 22 })}
           {Boolean(tabBarBadge) && (
             <View className="absolute -top-1.5 left-3 h-4 min-w-4 items-center rounded-full bg-error px-1">

@@ -3,6 +3,7 @@ import { profileRecord, type Profile } from '@/features/profile/profileRecord';
 import { addCalendarMonths, addCalendarYears, getToday } from '@/lib/calendarDate';
 import { faults } from '../../fakeServer';
 import { buildBankOffer } from '../../fakeServer/builders';
+import { goOfflineAfter, pressButton } from '../interactions';
 import type { Scene } from '../scene';
 
 const RESULT_PATH = '/calculator?priceRub=4850000';
@@ -42,10 +43,6 @@ function createRecords(changes: Partial<Profile> = {}): Scene['records'] {
   return { profile: { ...profileRecord.defaultValue, ...dates, ...changes } };
 }
 
-function createButtonPress(name: string | RegExp): (page: Page) => Promise<void> {
-  return (page) => page.getByRole('button', { name, exact: true }).first().click();
-}
-
 async function fillDates(page: Page, birthDate: string, entryDate: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Дата рождения' }).fill(birthDate);
   const entryDateField = page.getByRole('textbox', { name: 'Дата включения в НИС' });
@@ -83,16 +80,25 @@ export const scenes: Scene[] = [
   { ...result, name: 'calculator-result' },
   {
     ...result,
+    name: 'calculator-property',
+    path: '/property/lipovy-park',
+    interact: (page) => pressButton(page, 'Рассчитать'),
+  },
+  {
+    ...result,
+    name: 'calculator-saved',
+    interact: (page) => pressButton(page, 'Сохранить расчёт'),
+    scrollToText: 'Сохранён · открыть',
+  },
+  {
+    ...result,
     name: 'calculator-offline-cached',
-    interact: async (page) => {
-      await page.getByText(result.expectedText).waitFor();
-      await page.context().setOffline(true);
-    },
+    interact: (page) => goOfflineAfter(page, result.expectedText),
     expectedText: /Данные от/,
   },
   { ...result, name: 'calculator-loan-terms', scrollToText: 'Условия кредита' },
   { ...result, name: 'calculator-notes', scrollToText: 'Важно знать' },
-  { ...result, name: 'calculator-banks', interact: createButtonPress('Банк') },
+  { ...result, name: 'calculator-banks', interact: (page) => pressButton(page, 'Банк') },
   { ...longResult, name: 'calculator-long-values', scrollToText: 'Лучшее предложение' },
   { ...result, name: 'calculator-no-loan', path: '/calculator?priceRub=1500000' },
   {
@@ -115,7 +121,7 @@ export const scenes: Scene[] = [
       knownSavingsDate: today,
       isFamilyEligible: true,
     }),
-    interact: createButtonPress('Уточнить расчёт'),
+    interact: (page) => pressButton(page, 'Уточнить расчёт'),
     scrollToText: 'Уточнить расчёт',
   },
   {
@@ -127,13 +133,13 @@ export const scenes: Scene[] = [
   {
     ...result,
     name: 'calculator-comparison',
-    interact: createButtonPress('Сравнить банки'),
+    interact: (page) => pressButton(page, 'Сравнить банки'),
     expectedText: 'Выгоднее всего',
   },
   {
     ...longResult,
     name: 'calculator-comparison-long-values',
-    interact: createButtonPress('Сравнить банки'),
+    interact: (page) => pressButton(page, 'Сравнить банки'),
     expectedText: 'Выгоднее всего',
   },
   {
@@ -144,8 +150,14 @@ export const scenes: Scene[] = [
   {
     ...result,
     name: 'calculator-schedule',
-    interact: createButtonPress('График платежей'),
+    interact: (page) => pressButton(page, 'График платежей'),
     expectedText: 'Долг на конец года',
+  },
+  {
+    name: 'calculator-schedule-empty',
+    path: '/payment-schedule?calculationId=saved',
+    records: { calculations: [{ ...savedCalculation, loanRub: 0 }] },
+    expectedText: 'Платежей нет',
   },
   { name: 'calculations-empty', path: '/calculations' },
   { name: 'calculations-list', path: '/calculations', records: { calculations } },
@@ -153,7 +165,7 @@ export const scenes: Scene[] = [
     name: 'calculations-delete',
     path: '/calculations',
     records: { calculations },
-    interact: createButtonPress(/^Удалить расчёт/),
+    interact: (page) => pressButton(page, /^Удалить расчёт/),
   },
   {
     name: 'calculations-detail',

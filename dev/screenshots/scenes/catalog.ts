@@ -1,8 +1,8 @@
-import type { Page } from '@playwright/test';
 import { profileRecord } from '@/features/profile/profileRecord';
 import { addCalendarYears, getToday } from '@/lib/calendarDate';
 import { faults } from '../../fakeServer';
 import { buildProperty } from '../../fakeServer/builders';
+import { goOfflineAfter, pressButton } from '../interactions';
 import type { Scene } from '../scene';
 
 const profile = {
@@ -67,10 +67,6 @@ const favorites = [
   { id: extremeProperty.id, name: extremeProperty.name, priceFrom: 97_500_000 },
 ].map((favorite) => ({ ...favorite, addedDate: '2026-11-14' }));
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
-
 export const scenes: Scene[] = [
   {
     name: 'catalog-list',
@@ -93,15 +89,17 @@ export const scenes: Scene[] = [
     faults: { '/': faults.serverError },
     expectedText: 'Повторить',
   },
+  {
+    name: 'catalog-unreachable',
+    path: '/',
+    faults: { '/': faults.offline },
+    expectedText: 'Повторить',
+  },
   { name: 'catalog-empty', path: '/', data: { properties: [] }, expectedText: 'Каталог пока пуст' },
   {
     name: 'catalog-offline',
     path: '/',
-    interact: async (page) => {
-      await page.getByText('Сначала дешевле').waitFor();
-      await page.waitForLoadState('networkidle');
-      await page.context().setOffline(true);
-    },
+    interact: (page) => goOfflineAfter(page, 'Сначала дешевле'),
     expectedText: 'Нет связи',
   },
   {
@@ -127,7 +125,40 @@ export const scenes: Scene[] = [
     interact: (page) => pressButton(page, /^Бюджет:/),
   },
   { name: 'catalog-budget-no-dates', path: '/', interact: (page) => pressButton(page, 'Бюджет') },
+  {
+    name: 'catalog-dates',
+    path: '/',
+    interact: (page) => pressButton(page, 'Сколько придётся доплатить?'),
+    expectedText: 'Сохранить даты',
+  },
+  {
+    name: 'catalog-savings-prompt',
+    path: '/',
+    records: { profile: { ...profile, isRepeatBuyer: true } },
+    scrollToText: 'Сколько придётся доплатить?',
+  },
   { ...propertyScene, name: 'property' },
+  {
+    ...propertyScene,
+    name: 'property-offline',
+    interact: (page) => goOfflineAfter(page, 'Рассчитать'),
+    expectedText: 'Нет связи',
+  },
+  {
+    ...propertyScene,
+    name: 'property-no-details',
+    data: {
+      properties: [
+        buildProperty({ photos: [], flats: [], discountPct: 0, cashbackRub: 0, developerNote: '' }),
+      ],
+    },
+  },
+  {
+    ...propertyScene,
+    name: 'property-error',
+    faults: { '/': faults.serverError },
+    expectedText: 'Повторить',
+  },
   { ...propertyScene, name: 'property-scrolled', records: {}, scrollToText: 'От застройщика' },
   {
     ...propertyScene,
@@ -149,6 +180,19 @@ export const scenes: Scene[] = [
     data,
     records: { favorites },
     expectedText: 'Больше нет в каталоге',
+  },
+  {
+    name: 'favorites-loading',
+    path: '/favorites',
+    records: { favorites },
+    faults: { '/properties': faults.stall },
+  },
+  {
+    name: 'favorites-unreachable',
+    path: '/favorites',
+    records: { favorites },
+    faults: { '/': faults.offline },
+    expectedText: 'Повторить',
   },
   { name: 'favorites-empty', path: '/favorites', expectedText: 'В избранном пока пусто' },
 ];

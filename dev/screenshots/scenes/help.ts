@@ -4,9 +4,9 @@ import {
   buildDraft,
   completedRequest,
   getPastTime,
-  pressButton,
   requestAwaitingDocuments,
 } from '../helpFixtures';
+import { pressButton } from '../interactions';
 import type { Scene } from '../scene';
 
 const refusedDraft = buildDraft({

@@ -10,10 +10,10 @@ import {
   certificateFile,
   completedRequest,
   getPastTime,
-  pressButton,
   requestAwaitingDocuments,
   requestWithFile,
 } from '../helpFixtures';
+import { pressButton } from '../interactions';
 import type { Scene } from '../scene';
 
 const PHOTO_PATH = path.join(DEV_DIRECTORY, 'demo', 'renders', 'complex-01-1.webp');
@@ -99,6 +99,12 @@ const stateScenes: Scene[] = [
     name: 'help-request-loading',
     path: '/help-requests/unknown',
     faults: { '/help-requests': faults.stall },
+  },
+  {
+    name: 'help-request-error',
+    path: '/help-requests/unknown',
+    faults: { '/help-requests': faults.serverError },
+    expectedText: 'Повторить',
   },
   {
     name: 'help-request-not-found',

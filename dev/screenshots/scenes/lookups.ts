@@ -1,4 +1,5 @@
 import { faults } from '../../fakeServer';
+import { pressButton } from '../interactions';
 import type { Scene } from '../scene';
 
 function createLookupScene(kind: string, number: string): Pick<Scene, 'path' | 'interact'> {
@@ -6,7 +7,7 @@ function createLookupScene(kind: string, number: string): Pick<Scene, 'path' | '
     path: `/lookups/${kind}`,
     interact: async (page) => {
       await page.getByRole('textbox', { name: /^Номер/ }).fill(number);
-      await page.getByRole('button', { name: 'Проверить' }).click();
+      await pressButton(page, 'Проверить');
     },
   };
 }
@@ -25,6 +26,11 @@ export const scenes: Scene[] = [
   {
     name: 'lookup-paid',
     ...createLookupScene('agreement', '2611-00012345'),
+    expectedText: /Обновлено/,
+  },
+  {
+    name: 'lookup-expired',
+    ...createLookupScene('certificate', '00001111222233334445'),
     expectedText: /Обновлено/,
   },
   {

@@ -46,6 +46,12 @@ export const scenes: Scene[] = [
     interact: (page) => openMap(page, 'Краснодарский край', 'Липовый парк'),
   },
   {
+    name: 'map-no-matches',
+    path: '/',
+    interact: (page) => openMap(page, 'Приморский край'),
+    expectedText: 'Сбросить',
+  },
+  {
     name: 'map-loading',
     path: '/',
     faults: { '/map': { delayMs: 60_000 } },

@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
 import type { Profile } from '@/features/profile';
+import { pressButton } from '../interactions';
 import type { Scene } from '../scene';
 
 const profile: Profile = {
@@ -18,10 +18,6 @@ const profile: Profile = {
 
 const LONG_NAME = 'Константин Константинович Константинопольский-Преображенский';
 
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
-
 export const scenes: Scene[] = [
   { name: 'more', path: '/more', records: { profile }, expectedText: /≈/ },
   { name: 'more-no-profile', path: '/more' },
@@ -32,7 +28,7 @@ export const scenes: Scene[] = [
     path: '/more',
     interact: async (page) => {
       await page.evaluate('window.URL = undefined');
-      await clickButton(page, 'Позвонить на горячую линию');
+      await pressButton(page, 'Позвонить на горячую линию');
     },
     expectedText: /Наберите этот номер/,
   },
@@ -49,7 +45,7 @@ export const scenes: Scene[] = [
     interact: async (page) => {
       await page.getByLabel('Имя').fill('А');
       await page.getByLabel('Телефон').fill('8 900');
-      await clickButton(page, 'Сохранить');
+      await pressButton(page, 'Сохранить');
     },
     expectedText: /11 цифр/,
   },
@@ -58,7 +54,7 @@ export const scenes: Scene[] = [
     path: '/profile',
     interact: async (page) => {
       await page.getByLabel('Имя').fill('Алексей');
-      await clickButton(page, 'Назад');
+      await pressButton(page, 'Назад');
     },
     expectedText: 'Выйти без сохранения?',
   },
@@ -66,15 +62,15 @@ export const scenes: Scene[] = [
     name: 'profile-deletion',
     path: '/profile',
     records: { profile },
-    interact: (page) => clickButton(page, 'Удалить профиль'),
+    interact: (page) => pressButton(page, 'Удалить профиль'),
   },
   {
     name: 'profile-deleted',
     path: '/profile',
     records: { profile },
     interact: async (page) => {
-      await clickButton(page, 'Удалить профиль');
-      await clickButton(page, 'Удалить все данные');
+      await pressButton(page, 'Удалить профиль');
+      await pressButton(page, 'Удалить все данные');
     },
     expectedText: /Заполните один раз/,
   },

@@ -31,5 +31,11 @@ export const scenes: Scene[] = [
     expectedText: 'Остались вопросы?',
   },
   { name: 'news-article-loading', path: ARTICLE_PATH, faults: { '/news': faults.stall } },
+  {
+    name: 'news-article-unreachable',
+    path: ARTICLE_PATH,
+    faults: { '/': faults.offline },
+    expectedText: 'Повторить',
+  },
   { name: 'news-article-missing', path: '/news/unknown', expectedText: 'Статья недоступна' },
 ];

@@ -1,4 +1,5 @@
 import { faults } from '../../fakeServer';
+import { goOfflineAfter } from '../interactions';
 import type { Scene } from '../scene';
 
 const path = '/offers';
@@ -9,4 +10,10 @@ export const scenes: Scene[] = [
   { name: 'offers-loading', path, faults: { '/bank-offers': faults.stall } },
   { name: 'offers-empty', path, data: { bankOffers: [] }, expectedText: 'недоступны' },
   { name: 'offers-offline', path, faults: { '/': faults.offline }, expectedText: 'Повторить' },
+  {
+    name: 'offers-offline-cached',
+    path,
+    interact: (page) => goOfflineAfter(page, 'годовых'),
+    expectedText: 'Нет связи',
+  },
 ];

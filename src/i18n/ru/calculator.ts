@@ -132,7 +132,7 @@ const budget = {
 const comparison = {
   title: 'Сравнение банков',
   open: 'Сравнить банки',
-  summary: 'Жильё за {{price}} · условия на {{date}}',
+  summary: 'Жильё за {{price}} · условия\u00A0на\u00A0{{date}}',
   offerColumn: 'Банк и условия',
   ownFundsColumn: 'Доплата',
   best: 'Выгоднее всего',

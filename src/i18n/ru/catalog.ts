@@ -1,7 +1,7 @@
 export const catalog = {
   title: 'Каталог',
   views: { list: 'Список', map: 'Карта' },
-  searchPlaceholder: 'ЖК, застройщик или адрес',
+  searchPlaceholder: 'ЖК, застройщик, адрес',
   allRegions: 'Все регионы',
   regionFilter: 'Регион: {{name}}',
   categories: { economy: 'Эконом', comfort: 'Комфорт', business: 'Бизнес' },
@@ -19,7 +19,7 @@ export const catalog = {
   },
   noMatches: {
     title: 'Нет подходящих новостроек',
-    filters: 'Выберите другой регион или класс жилья.',
+    filters: 'Выберите другой регион или\u00A0класс\u00A0жилья.',
     search: 'Проверьте название или измените условия поиска.',
     budget: 'Увеличьте сумму собственных средств или выберите другой регион.',
     reset: 'Сбросить',
@@ -49,7 +49,7 @@ export const catalog = {
     chip: 'До {{price}}',
     filter: 'Бюджет: до {{price}}',
     ownFunds: 'Собственные средства',
-    ownFundsHint: 'Сколько вы готовы добавить к накоплениям НИС и кредиту',
+    ownFundsHint: 'Сколько вы готовы добавить к\u00A0накоплениям и\u00A0кредиту',
     ownFundsError: 'Введите сумму от 0 до {{amount}}',
     maxPrice: 'Ваш бюджет',
     apply: 'Показать новостройки',

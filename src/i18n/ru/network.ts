@@ -3,7 +3,7 @@ export const network = {
   refresh: 'Обновить',
   refreshing: 'Обновляем…',
   loading: 'Загрузка',
-  offlineBanner: 'Нет связи. Данные от {{date}}',
+  offlineBanner: 'Нет связи. Данные от\u00A0{{date}}',
   unreachable: {
     title: 'Нет связи',
     message: 'Проверьте подключение к интернету и повторите попытку.',

@@ -37,7 +37,7 @@ describe('validation', () => {
     await userEvent.press(screen.getByRole('checkbox', { checked: true }));
 
     expect(getSubmitButton()).toBeDisabled();
-    expect(screen.getByText('Отметьте согласие, чтобы отправить')).toBeVisible();
+    expect(screen.getByText('Отметьте согласие в конце формы')).toBeVisible();
   });
 
   test('the minimum length applies only to a lawyer question', async () => {

@@ -35,22 +35,20 @@ export function ComparisonRow({
       {isBest && <View className="absolute inset-0 bg-success-container opacity-40" />}
       <View className="flex-row items-start gap-2">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-          <Text weight="semibold" className="shrink">
+          <Text weight="semibold" className="max-w-full">
             {offer.bankName}
           </Text>
           {isBest && <Badge intent="success" label={t('calculator.comparison.best')} />}
           {isSelected && <Badge intent="info" label={t('calculator.comparison.selected')} />}
         </View>
-        <Text weight="semibold" tabular>
-          {formatRubles(result.ownFundsRub)}
-        </Text>
+        <Text weight="semibold">{formatRubles(result.ownFundsRub)}</Text>
       </View>
       <View className="flex-row gap-2">
         <Text variant="label" tone="onSurfaceVariant" className="flex-1">
           {formatOfferTerms(t, offer)}
         </Text>
         {!isBest && (
-          <Text variant="label" tone="onSurfaceSubtle" tabular>
+          <Text variant="label" tone="onSurfaceSubtle">
             {differenceRub === 0
               ? t('calculator.comparison.sameOwnFunds')
               : formatSignedRubles(differenceRub)}

@@ -35,9 +35,9 @@ export function DebtChart({ calculation }: { calculation: Calculation }): ReactN
 
   return (
     <View className="mt-2.5 gap-2">
-      <Text variant="label" tone="onSurfaceVariant" tabular>
+      <Text variant="label" tone="onSurfaceVariant">
         {t('calculator.terms.balanceInYear', { year: selected.year })}{' '}
-        <Text variant="label" weight="semibold" tabular>
+        <Text variant="label" weight="semibold">
           {amount}
         </Text>
       </Text>

@@ -8,9 +8,9 @@ import type { Payment, PaymentYear } from '../paymentSchedule';
 
 const COLUMN_CLASS_NAMES = [
   'w-[17%]',
-  'w-[26%] text-right',
-  'w-[26%] text-right',
-  'w-[31%] text-right',
+  'w-[25%] text-right',
+  'w-[28%] text-right',
+  'w-[30%] text-right',
 ];
 
 function TableCells({ cells, ...textProps }: TextProps & { cells: string[] }): ReactNode {
@@ -76,7 +76,7 @@ export function ScheduleYear({ paymentYear, isInitiallyExpanded }: ScheduleYearP
         <Text weight="semibold" className="flex-1">
           {year}
         </Text>
-        <Text tone={balanceRub === 0 ? 'success' : 'onSurface'} tabular>
+        <Text tone={balanceRub === 0 ? 'success' : 'onSurface'}>
           {balanceRub === 0 ? t('calculator.schedule.repaid') : formatRubles(balanceRub)}
         </Text>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="onSurfaceSubtle" />

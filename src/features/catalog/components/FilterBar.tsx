@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { RegionSheet, useRegion } from '@/features/regions';
 import { formatRubles } from '@/lib/numberFormat';
 import { Chip } from '@/ui';
@@ -11,6 +11,9 @@ import { BudgetSheet } from './BudgetSheet';
 
 const PRICE_CATEGORIES: PriceCategory[] = ['economy', 'comfort', 'business'];
 
+/** Truncates a long region name, so that the first category chip stays in view. */
+const REGION_CHIP_WIDTH_RATIO = 0.46;
+
 interface FilterBarProps {
   filters: CatalogFilters;
   index: CatalogEntry[];
@@ -18,6 +21,7 @@ interface FilterBarProps {
 
 export function FilterBar({ filters, index }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const { criteria, updateCriteria } = filters;
   const { regionCode, categories, maxPriceRub } = criteria;
   const [openSheet, setOpenSheet] = useState<'region' | 'budget' | null>(null);
@@ -42,6 +46,7 @@ export function FilterBar({ filters, index }: FilterBarProps): ReactNode {
         <Chip
           expandable
           label={regionName}
+          maxWidth={width * REGION_CHIP_WIDTH_RATIO}
           accessibilityLabel={t('catalog.regionFilter', { name: regionName })}
           selected={regionCode !== null}
           onPress={() => {

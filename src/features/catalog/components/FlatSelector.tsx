@@ -97,9 +97,7 @@ function FlatRow({ flat, ownFundsRub, ...rowProps }: FlatRowProps): ReactNode {
     <RadioRow {...rowProps} label={[flat.type, area, price, ownFunds].filter(Boolean).join(', ')}>
       <View className={LINE_CLASS_NAME}>
         <Text className="max-w-full">{flat.type}</Text>
-        <Text weight="semibold" tabular>
-          {price}
-        </Text>
+        <Text weight="semibold">{price}</Text>
       </View>
       <View className={LINE_CLASS_NAME}>
         <Text variant="label" tone="onSurfaceSubtle">
