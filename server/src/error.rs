@@ -91,7 +91,7 @@ pub enum ProblemCode {
 }
 
 impl Error {
-    pub fn code(&self) -> ProblemCode {
+    pub fn get_code(&self) -> ProblemCode {
         match self {
             Self::BadRequest => ProblemCode::BadRequest,
             Self::DeviceIdRequired => ProblemCode::DeviceIdRequired,
@@ -115,9 +115,9 @@ impl Error {
         }
     }
 
-    pub fn status(&self) -> StatusCode {
+    pub fn get_status(&self) -> StatusCode {
         use ProblemCode::*;
-        match self.code() {
+        match self.get_code() {
             BadRequest | DeviceIdRequired | DeviceIdMismatch => StatusCode::BAD_REQUEST,
             NotFound | RouteNotFound => StatusCode::NOT_FOUND,
             MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
@@ -141,12 +141,12 @@ impl From<tokio::task::JoinError> for Error {
 
 impl IntoResponse for Error {
     fn into_response(self) -> Response {
-        let status = self.status();
+        let status = self.get_status();
         let mut problem = Problem {
             r#type: "about:blank",
             title: status.canonical_reason().unwrap_or_default(),
             status: status.as_u16(),
-            code: self.code(),
+            code: self.get_code(),
             field_errors: None,
         };
         let mut retry_header = None;

@@ -19,7 +19,7 @@ pub struct Property {
     pub address: String,
     pub lat: f64,
     pub lon: f64,
-    /// The lowest price in roubles, before the discount and cash back.
+    /// The lowest price in rubles, before the discount and cash back.
     pub price_from: i64,
     pub price_category: PriceCategory,
     pub discount_pct: f64,
@@ -55,7 +55,7 @@ pub enum PriceCategory {
 }
 
 impl PriceCategory {
-    pub fn label(self) -> &'static str {
+    pub fn get_label(self) -> &'static str {
         match self {
             Self::Economy => "Эконом",
             Self::Comfort => "Комфорт",

@@ -6,7 +6,7 @@ use axum::response::{IntoResponse, Response};
 use object_store::ObjectStoreExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-use super::photos::{get_card_location, get_full_location};
+use super::photos::{get_card_path, get_full_path};
 use crate::error::{Error, Result};
 use crate::http::Path;
 use crate::state::AppState;
@@ -26,7 +26,7 @@ pub fn create_routes() -> OpenApiRouter<AppState> {
     responses((status = OK, content_type = "image/jpeg"))
 )]
 async fn get_photo(State(state): State<AppState>, Path(id): Path<RecordId>) -> Result<Response> {
-    serve_photo(&state, get_full_location(&id.0)).await
+    serve_photo(&state, get_full_path(&id.0)).await
 }
 
 /// Returns a photo at card size.
@@ -40,7 +40,7 @@ async fn get_card_photo(
     State(state): State<AppState>,
     Path(id): Path<RecordId>,
 ) -> Result<Response> {
-    serve_photo(&state, get_card_location(&id.0)).await
+    serve_photo(&state, get_card_path(&id.0)).await
 }
 
 async fn serve_photo(state: &AppState, location: object_store::path::Path) -> Result<Response> {

@@ -32,16 +32,16 @@ impl Serialize for PhotoPath {
 /// [`Error::UnsupportedMediaType`] if `source` does not decode.
 pub async fn store_photo(file_store: &FileStore, source: Bytes) -> Result<String> {
     let photo_id = compute_photo_id(&source);
-    let card_location = get_card_location(&photo_id);
-    match file_store.head(&card_location).await {
+    let card_path = get_card_path(&photo_id);
+    match file_store.head(&card_path).await {
         Ok(_) => {}
         Err(object_store::Error::NotFound { .. }) => {
             let Renditions { full, card } = render_photo(source).await?;
             // The card is written last, so its presence means that the photo is complete.
             file_store
-                .put(&get_full_location(&photo_id), full.into())
+                .put(&get_full_path(&photo_id), full.into())
                 .await?;
-            file_store.put(&card_location, card.into()).await?;
+            file_store.put(&card_path, card.into()).await?;
         }
         Err(error) => return Err(error.into()),
     }
@@ -55,11 +55,11 @@ pub async fn check_photo(source: Bytes) -> Result<String> {
     Ok(photo_id)
 }
 
-pub(super) fn get_full_location(photo_id: &str) -> Path {
+pub(super) fn get_full_path(photo_id: &str) -> Path {
     format!("photos/full/{photo_id}.jpg").into()
 }
 
-pub(super) fn get_card_location(photo_id: &str) -> Path {
+pub(super) fn get_card_path(photo_id: &str) -> Path {
     format!("photos/card/{photo_id}.jpg").into()
 }
 

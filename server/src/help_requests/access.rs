@@ -15,21 +15,21 @@ pub enum Actor {
 }
 
 impl Actor {
-    pub(super) fn author(self) -> Author {
+    pub(super) fn get_author(self) -> Author {
         match self {
             Self::Device(_) => Author::User,
             Self::Specialist(_) => Author::Specialist,
         }
     }
 
-    pub(super) fn device_id(self) -> Option<Uuid> {
+    pub(super) fn get_device_id(self) -> Option<Uuid> {
         match self {
             Self::Device(DeviceId(id)) => Some(id),
             Self::Specialist(_) => None,
         }
     }
 
-    pub(super) fn specialist_id(self) -> Option<Uuid> {
+    pub(super) fn get_specialist_id(self) -> Option<Uuid> {
         match self {
             Self::Device(_) => None,
             Self::Specialist(id) => Some(id),
@@ -58,7 +58,7 @@ pub(super) async fn lock_request(
            WHERE id = $1 AND erased_at IS NULL AND ($2::uuid IS NULL OR device_id = $2)
            FOR UPDATE"#,
         request_id,
-        actor.device_id(),
+        actor.get_device_id(),
     )
     .fetch_optional(transaction)
     .await?

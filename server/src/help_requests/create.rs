@@ -64,7 +64,7 @@ pub async fn create_request(
 ) -> Result<(InsertOutcome, HelpRequest)> {
     let input = input.into_inner();
     let id = input.id.unwrap_or_else(Uuid::new_v4);
-    // One statement takes one round trip; a transaction around `mail::enqueue` would take four.
+    // One statement takes one round trip; a transaction around `mail::enqueue_mail` would take four.
     let inserted = sqlx::query!(
         "WITH request AS (
              INSERT INTO help_requests

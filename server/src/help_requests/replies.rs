@@ -69,7 +69,7 @@ pub async fn add_reply(
     request_id: Uuid,
     mut reply: NewReply,
 ) -> Result<InsertOutcome> {
-    reply.check_fields(actor.author())?;
+    reply.check_fields(actor.get_author())?;
     let reply_id = reply.id.unwrap_or_else(Uuid::new_v4);
 
     let mut transaction = pool.begin().await?;
@@ -80,7 +80,7 @@ pub async fn add_reply(
          RETURNING at",
         request_id,
         reply_id,
-        actor.specialist_id(),
+        actor.get_specialist_id(),
         reply.text,
     )
     .fetch_optional(&mut *transaction)
@@ -94,9 +94,9 @@ pub async fn add_reply(
     }
 
     link_attachments(&mut transaction, request_id, reply_id, &reply.attachments).await?;
-    if actor.author() == Author::User {
+    if actor.get_author() == Author::User {
         check_reply_count(&mut transaction, request_id).await?;
-        mail::enqueue(&mut *transaction, &build_reply_mail(&request)).await?;
+        mail::enqueue_mail(&mut *transaction, &create_reply_mail(&request)).await?;
     }
     sqlx::query!(
         "UPDATE help_requests SET
@@ -106,7 +106,7 @@ pub async fn add_reply(
          WHERE id = $1",
         request_id,
         inserted_at,
-        actor.specialist_id(),
+        actor.get_specialist_id(),
     )
     .execute(&mut *transaction)
     .await?;
@@ -153,7 +153,7 @@ async fn check_reply_count(transaction: &mut PgConnection, request_id: Uuid) -> 
     Ok(())
 }
 
-fn build_reply_mail(request: &LockedRequest) -> Mail {
+fn create_reply_mail(request: &LockedRequest) -> Mail {
     Mail {
         subject: format!("Новое сообщение в обращении № {}", request.number),
         body: request.request_type.get_label().to_owned(),

@@ -68,7 +68,7 @@ async fn apply_transition(
 ) -> Result<()> {
     if !request
         .state
-        .get_next_states(actor.author())
+        .get_next_states(actor.get_author())
         .contains(&next_state)
     {
         return Err(Error::InvalidTransition);
@@ -88,7 +88,7 @@ async fn apply_transition(
          FROM transition WHERE id = $1",
         request.id,
         next_state as HelpRequestState,
-        actor.specialist_id(),
+        actor.get_specialist_id(),
         next_state.is_ended(),
     )
     .execute(transaction)

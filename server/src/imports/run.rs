@@ -23,7 +23,7 @@ pub enum ImportKind {
 
 impl ImportKind {
     /// The columns of the spreadsheet, or `None` for a kind that is not a spreadsheet.
-    pub fn columns(self) -> Option<&'static [Column]> {
+    pub fn get_columns(self) -> Option<&'static [Column]> {
         match self {
             Self::Feed => None,
             Self::Lookups => Some(&lookups::COLUMNS),

@@ -30,7 +30,7 @@ impl Validate for LookupInput {
             Ok(_) => errors.add("number", FieldErrorCode::InvalidFormat),
             Err(code) => errors.add("number", code),
         }
-        if !self.kind.states().contains(&self.state) {
+        if !self.kind.get_states().contains(&self.state) {
             errors.add("state", FieldErrorCode::OutOfRange);
         }
         errors.check_optional_text("note", &mut self.note, 500);

@@ -70,7 +70,7 @@ async fn fetch_status(
         kind,
         number: row.number,
         state: row.state,
-        state_label: row.state.label(kind),
+        state_label: row.state.get_label(kind),
         updated_at: row.updated_at,
         note: row.note,
     }))

@@ -39,7 +39,7 @@ pub enum LookupState {
 }
 
 impl LookupKind {
-    pub fn label(self) -> &'static str {
+    pub fn get_label(self) -> &'static str {
         match self {
             Self::Agreement => "Договор",
             Self::Certificate => "Свидетельство",
@@ -47,7 +47,7 @@ impl LookupKind {
     }
 
     /// The states that a record of this kind can have, in the order of the process.
-    pub fn states(self) -> [LookupState; 5] {
+    pub fn get_states(self) -> [LookupState; 5] {
         use LookupState::*;
         match self {
             Self::Agreement => [Received, InReview, Returned, Signed, Paid],
@@ -57,7 +57,7 @@ impl LookupKind {
 }
 
 impl LookupState {
-    pub fn label(self, kind: LookupKind) -> &'static str {
+    pub fn get_label(self, kind: LookupKind) -> &'static str {
         match (self, kind) {
             (Self::Received, LookupKind::Agreement) => "Документы получены",
             (Self::Received, LookupKind::Certificate) => "Рапорт получен",

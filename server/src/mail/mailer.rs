@@ -56,15 +56,15 @@ impl Mailer {
         }
     }
 
-    pub(super) async fn send(&self, mail_id: Uuid, mail: &Mail) -> anyhow::Result<()> {
-        let message = self.build_message(mail_id, mail)?;
+    pub(super) async fn send_mail(&self, mail_id: Uuid, mail: &Mail) -> anyhow::Result<()> {
+        let message = self.create_message(mail_id, mail)?;
         timeout(self.send_timeout, self.transport.send(message))
             .await
             .with_context(|| format!("SMTP session exceeded {:?}", self.send_timeout))??;
         Ok(())
     }
 
-    fn build_message(&self, mail_id: Uuid, mail: &Mail) -> anyhow::Result<Message> {
+    fn create_message(&self, mail_id: Uuid, mail: &Mail) -> anyhow::Result<Message> {
         let link = self.public_url.join(&mail.link_path)?;
         // Every attempt has the same Message-ID, so that mail systems can discard a duplicate.
         let message_id = format!("<{mail_id}@{}>", self.sender.email.domain());

@@ -4,7 +4,7 @@ mod mailer;
 mod outbox;
 
 pub use mailer::Mailer;
-pub use outbox::{enqueue, send_next_mail};
+pub use outbox::{enqueue_mail, send_next_mail};
 
 use crate::state::AppState;
 use crate::task_queue::poll_queue;

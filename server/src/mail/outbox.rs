@@ -9,7 +9,7 @@ use crate::task_queue::TaskOutcome;
 const MAX_RETRY_DELAY_SECONDS: i64 = 300;
 
 /// Queues `mail`. Pass the transaction that causes it, so that both commit or neither does.
-pub async fn enqueue(executor: impl PgExecutor<'_>, mail: &Mail) -> sqlx::Result<()> {
+pub async fn enqueue_mail(executor: impl PgExecutor<'_>, mail: &Mail) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO mail_outbox (subject, body, link_path) VALUES ($1, $2, $3)",
         mail.subject,
@@ -41,7 +41,7 @@ pub async fn send_next_mail(pool: &PgPool, mailer: &Mailer) -> sqlx::Result<Task
         body: row.body,
         link_path: row.link_path,
     };
-    let outcome = match mailer.send(row.id, &mail).await {
+    let outcome = match mailer.send_mail(row.id, &mail).await {
         Ok(()) => {
             sqlx::query!("DELETE FROM mail_outbox WHERE id = $1", row.id)
                 .execute(&mut *transaction)

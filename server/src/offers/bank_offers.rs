@@ -41,7 +41,7 @@ pub enum OfferProgram {
 }
 
 impl OfferProgram {
-    pub fn label(self) -> &'static str {
+    pub fn get_label(self) -> &'static str {
         match self {
             Self::Standard => "Стандартная",
             Self::Family => "Семейная",

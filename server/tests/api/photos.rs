@@ -24,7 +24,7 @@ fn decode_image(response: &TestResponse) -> DynamicImage {
 }
 
 async fn get_refusal_code(source: Vec<u8>) -> ProblemCode {
-    check_photo(source.into()).await.unwrap_err().code()
+    check_photo(source.into()).await.unwrap_err().get_code()
 }
 
 #[tokio::test]

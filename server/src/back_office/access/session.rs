@@ -69,7 +69,7 @@ pub async fn require_session(
     mut request: Request,
     next: Next,
 ) -> Result<Response> {
-    if let Some(specialist) = find_specialist(&state.pool, &cookies).await? {
+    if let Some(specialist) = fetch_specialist(&state.pool, &cookies).await? {
         request.extensions_mut().insert(specialist);
         return Ok(next.run(request).await);
     }
@@ -84,7 +84,7 @@ pub async fn require_session(
     Ok(Redirect::to(&format!("{SIGN_IN_PATH}?next={encoded_target}")).into_response())
 }
 
-pub async fn find_specialist(
+pub async fn fetch_specialist(
     pool: &PgPool,
     cookies: &CookieJar,
 ) -> Result<Option<CurrentSpecialist>> {

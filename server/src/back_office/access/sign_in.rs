@@ -40,7 +40,7 @@ pub async fn show_form(
     Query(query): Query<SignInQuery>,
     cookies: CookieJar,
 ) -> Result<Response> {
-    match session::find_specialist(&state.pool, &cookies).await? {
+    match session::fetch_specialist(&state.pool, &cookies).await? {
         Some(_) => Ok(query.create_redirect().into_response()),
         None => render_page(&SignInPage::default()),
     }

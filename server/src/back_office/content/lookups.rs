@@ -89,7 +89,7 @@ struct FormPage {
 
 impl FormPage {
     fn list_states(&self) -> Vec<(String, &'static str)> {
-        values::list_options(self.kind.states(), |state| state.label(self.kind))
+        values::list_options(self.kind.get_states(), |state| state.get_label(self.kind))
     }
 }
 

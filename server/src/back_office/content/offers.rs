@@ -57,7 +57,7 @@ impl FormPage {
     fn list_programs(&self) -> Vec<(String, &'static str)> {
         values::list_options(
             [OfferProgram::Standard, OfferProgram::Family],
-            OfferProgram::label,
+            OfferProgram::get_label,
         )
     }
 }

@@ -16,7 +16,7 @@ pub struct TemplateQuery {
 }
 
 pub async fn download_template(Query(query): Query<TemplateQuery>) -> Result<Response> {
-    let columns = query.kind.columns().ok_or(Error::NotFound)?;
+    let columns = query.kind.get_columns().ok_or(Error::NotFound)?;
     let (extension, content_type) = match query.format {
         TemplateFormat::Csv => ("csv", "text/csv; charset=utf-8"),
         TemplateFormat::Xlsx => (

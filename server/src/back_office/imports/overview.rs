@@ -27,7 +27,7 @@ pub struct OverviewPage {
 }
 
 impl OverviewPage {
-    pub async fn load(state: &AppState, layout: Layout, kind: ImportKind) -> Result<Self> {
+    pub async fn fetch(state: &AppState, layout: Layout, kind: ImportKind) -> Result<Self> {
         Ok(Self {
             layout,
             kind,
@@ -48,7 +48,7 @@ pub async fn show_overview(
     layout: Layout,
     Query(KindQuery { kind }): Query<KindQuery>,
 ) -> Result<Response> {
-    render_page(&OverviewPage::load(&state, layout, kind).await?)
+    render_page(&OverviewPage::fetch(&state, layout, kind).await?)
 }
 
 pub async fn run_daily_refresh(

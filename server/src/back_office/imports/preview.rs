@@ -63,7 +63,7 @@ pub async fn preview_upload(
             upload_id,
         }),
         Err(ImportError::Rejected(rejection)) => {
-            let mut page = OverviewPage::load(&state, layout, kind).await?;
+            let mut page = OverviewPage::fetch(&state, layout, kind).await?;
             page.form = form;
             add_rejection(&mut page, rejection);
             render_refused_form(&page)

@@ -6,7 +6,7 @@ use axum_extra::extract::Form;
 use serde::Deserialize;
 use uuid::Uuid;
 
-use super::{find_request_id, labels};
+use super::{fetch_request_id, labels};
 use crate::back_office::{CurrentSpecialist, Flash, redirect_with_flash};
 use crate::error::{Error, Result};
 use crate::help_requests::attachments::serve_attachment;
@@ -36,7 +36,7 @@ pub async fn submit_state(
     Form(form): Form<StateForm>,
 ) -> Result<Response> {
     let pool = &state.pool;
-    let request_id = find_request_id(pool, number).await?;
+    let request_id = fetch_request_id(pool, number).await?;
     let result = change_state(
         pool,
         specialist.id,
@@ -63,7 +63,7 @@ pub async fn submit_assignee(
     Path(number): Path<i64>,
     Form(form): Form<AssigneeForm>,
 ) -> Result<Response> {
-    let request_id = find_request_id(&state.pool, number).await?;
+    let request_id = fetch_request_id(&state.pool, number).await?;
     let flash = match assign_request(&state.pool, request_id, form.assignee_id).await {
         Ok(()) if form.assignee_id.is_some() => Flash::success("Ответственный назначен"),
         Ok(()) => Flash::success("Ответственный снят"),
@@ -78,7 +78,7 @@ pub async fn submit_erasure(
     specialist: CurrentSpecialist,
     Path(number): Path<i64>,
 ) -> Result<Response> {
-    let request_id = find_request_id(&state.pool, number).await?;
+    let request_id = fetch_request_id(&state.pool, number).await?;
     erase_request(&state.pool, specialist.id, request_id).await?;
     let flash = Flash::success("Персональные данные удалены");
     Ok(redirect_with_flash(&get_request_path(number), flash))
@@ -89,7 +89,7 @@ pub async fn download_attachment(
     specialist: CurrentSpecialist,
     Path((number, attachment_id)): Path<(i64, Uuid)>,
 ) -> Result<Response> {
-    let request_id = find_request_id(&state.pool, number).await?;
+    let request_id = fetch_request_id(&state.pool, number).await?;
     serve_attachment(
         &state,
         Actor::Specialist(specialist.id),

@@ -8,7 +8,7 @@ use sqlx::PgPool;
 use sqlx::types::Json;
 use uuid::Uuid;
 
-use super::{labels, list_assignees};
+use super::{fetch_assignees, labels};
 use crate::back_office::{FormState, Layout, filters, render_page};
 use crate::error::{Error, Result};
 use crate::help_requests::attachments::get_expiry_time;
@@ -86,10 +86,10 @@ pub async fn show_request(
     layout: Layout,
     Path(number): Path<i64>,
 ) -> Result<Response> {
-    render_page(&load_page(&state, layout, number, FormState::default()).await?)
+    render_page(&fetch_page(&state, layout, number, FormState::default()).await?)
 }
 
-pub async fn load_page(
+pub async fn fetch_page(
     state: &AppState,
     layout: Layout,
     number: i64,
@@ -106,10 +106,10 @@ pub async fn load_page(
         form,
         form_id: Uuid::new_v4(),
         path: get_request_path(number),
-        replies: list_replies(pool, request.id).await?,
-        transitions: list_transitions(pool, request.id).await?,
-        related_numbers: list_related_numbers(pool, &request).await?,
-        assignees: list_assignees(pool, request.assignee_id).await?,
+        replies: fetch_replies(pool, request.id).await?,
+        transitions: fetch_transitions(pool, request.id).await?,
+        related_numbers: fetch_related_numbers(pool, &request).await?,
+        assignees: fetch_assignees(pool, request.assignee_id).await?,
         files_expire_at: request
             .ended_at
             .map(|ended_at| get_expiry_time(ended_at, retention_days)),
@@ -131,7 +131,7 @@ async fn fetch_request(pool: &PgPool, number: i64) -> Result<RequestRow> {
     .ok_or(Error::NotFound)
 }
 
-async fn list_replies(pool: &PgPool, request_id: Uuid) -> sqlx::Result<Vec<ReplyRow>> {
+async fn fetch_replies(pool: &PgPool, request_id: Uuid) -> sqlx::Result<Vec<ReplyRow>> {
     sqlx::query_as!(
         ReplyRow,
         r#"SELECT text AS "text!", at AS "at!", attachments AS "attachments!: _",
@@ -143,7 +143,7 @@ async fn list_replies(pool: &PgPool, request_id: Uuid) -> sqlx::Result<Vec<Reply
     .await
 }
 
-async fn list_transitions(pool: &PgPool, request_id: Uuid) -> sqlx::Result<Vec<TransitionRow>> {
+async fn fetch_transitions(pool: &PgPool, request_id: Uuid) -> sqlx::Result<Vec<TransitionRow>> {
     sqlx::query_as!(
         TransitionRow,
         r#"SELECT state AS "state: _", at,
@@ -155,7 +155,7 @@ async fn list_transitions(pool: &PgPool, request_id: Uuid) -> sqlx::Result<Vec<T
     .await
 }
 
-async fn list_related_numbers(pool: &PgPool, request: &RequestRow) -> sqlx::Result<Vec<i64>> {
+async fn fetch_related_numbers(pool: &PgPool, request: &RequestRow) -> sqlx::Result<Vec<i64>> {
     if request.erased_at.is_some() {
         return Ok(Vec::new());
     }

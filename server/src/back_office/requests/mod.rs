@@ -42,7 +42,7 @@ pub fn create_routes() -> Routes {
         )
 }
 
-async fn find_request_id(pool: &PgPool, number: i64) -> Result<Uuid> {
+async fn fetch_request_id(pool: &PgPool, number: i64) -> Result<Uuid> {
     sqlx::query_scalar!("SELECT id FROM help_requests WHERE number = $1", number)
         .fetch_optional(pool)
         .await?
@@ -50,7 +50,7 @@ async fn find_request_id(pool: &PgPool, number: i64) -> Result<Uuid> {
 }
 
 /// Returns the ID and name of each enabled specialist, and of `current_id` even if disabled.
-async fn list_assignees(pool: &PgPool, current_id: Option<Uuid>) -> Result<Vec<(String, String)>> {
+async fn fetch_assignees(pool: &PgPool, current_id: Option<Uuid>) -> Result<Vec<(String, String)>> {
     let rows = sqlx::query!(
         "SELECT id, name FROM specialists WHERE disabled_at IS NULL OR id = $1 ORDER BY name",
         current_id,

@@ -6,7 +6,7 @@ use axum::response::{IntoResponse, Response};
 use sha2::{Digest, Sha256};
 use uuid::Uuid;
 
-use super::{detail, find_request_id};
+use super::{detail, fetch_request_id};
 use crate::back_office::{Flash, FormState, Layout, redirect_with_flash, render_page};
 use crate::error::{Error, Result};
 use crate::help_requests::attachments::{MAX_FILE_BYTES, store_upload};
@@ -58,7 +58,7 @@ pub async fn submit_reply(
     let mut form = FormState::default();
     form.set_value("text", &submission.text);
 
-    let request_id = find_request_id(&state.pool, number).await?;
+    let request_id = fetch_request_id(&state.pool, number).await?;
     let actor = Actor::Specialist(layout.specialist.id);
     let Err(refusal) = save_submission(&state, actor, request_id, submission).await else {
         let path = format!("{}#last-reply", get_request_path(number));
@@ -68,10 +68,10 @@ pub async fn submit_reply(
         ));
     };
 
-    let status = refusal.error.status();
+    let status = refusal.error.get_status();
     let (field, message) = describe_refusal(refusal)?;
     form.add_error(field, message);
-    let page = detail::load_page(&state, layout, number, form).await?;
+    let page = detail::fetch_page(&state, layout, number, form).await?;
     Ok((status, render_page(&page)?).into_response())
 }
 

@@ -30,7 +30,7 @@ pub async fn serve_attachment(
                AND ($3::uuid IS NULL OR device_id = $3)"#,
         request_id,
         attachment_id,
-        actor.device_id(),
+        actor.get_device_id(),
     )
     .fetch_optional(&state.pool)
     .await?

@@ -113,7 +113,7 @@ async fn check_upload(transaction: &mut PgConnection, upload: &Upload) -> Result
     let exceeds_limit = stored.file_count >= MAX_FILES_PER_REQUEST
         || stored.total_bytes + i64::from(upload.size_bytes) > MAX_BYTES_PER_REQUEST;
     // A specialist can still answer with a file after the user has reached the limit.
-    if exceeds_limit && upload.actor.author() == Author::User {
+    if exceeds_limit && upload.actor.get_author() == Author::User {
         return Err(FieldErrors::single("attachments", FieldErrorCode::TooMany).into());
     }
     Ok(UploadStatus::Accepted)

@@ -90,12 +90,12 @@ pub fn parse_offers(bytes: &[u8]) -> Result<Table<OfferRow>, Rejection> {
     let mut programs = OptionParser::new([
         (
             OfferProgram::Standard,
-            OfferProgram::Standard.label(),
+            OfferProgram::Standard.get_label(),
             &["standard", "Стандарт", "Базовая", "Военная ипотека"][..],
         ),
         (
             OfferProgram::Family,
-            OfferProgram::Family.label(),
+            OfferProgram::Family.get_label(),
             &["family", "Семейная ипотека", "Семейная военная ипотека"],
         ),
     ]);

@@ -98,7 +98,7 @@ pub async fn run_refresh(
         Err(error) => {
             tracing::warn!(%error, "cannot read OFFERS_SOURCE_URL");
             let failure = error.describe_for_specialists();
-            mail::enqueue(&mut *transaction, &create_failure_mail(&failure)).await?;
+            mail::enqueue_mail(&mut *transaction, &create_failure_mail(&failure)).await?;
             (Report::default(), Some(failure))
         }
     };

@@ -141,20 +141,20 @@ impl RowParser {
     fn new() -> Self {
         let create_state_parser = |kind: LookupKind| {
             OptionParser::new(
-                kind.states()
-                    .map(|state| (state, state.label(kind), list_aliases(state))),
+                kind.get_states()
+                    .map(|state| (state, state.get_label(kind), list_aliases(state))),
             )
         };
         Self {
             kinds: OptionParser::new([
                 (
                     LookupKind::Certificate,
-                    LookupKind::Certificate.label(),
+                    LookupKind::Certificate.get_label(),
                     &["certificate", "Свидетельство участника НИС"][..],
                 ),
                 (
                     LookupKind::Agreement,
-                    LookupKind::Agreement.label(),
+                    LookupKind::Agreement.get_label(),
                     &["agreement", "Договор ЦЖЗ", "ЦЖЗ"],
                 ),
             ]),

@@ -39,14 +39,14 @@
           {% endif %}
         </td>
       {% when Subject::Lookup { row_number, kind, number, state, previous_state } %}
-        {{ name_cell(entry, number, kind.label()) }}
+        {{ name_cell(entry, number, kind.get_label()) }}
         <td data-label="Статус">
-          {{ state.label(**kind) }}
-          {% if let Some(state) = previous_state %}<span class="secondary">было: {{ state.label(**kind)|lower }}</span>{% endif %}
+          {{ state.get_label(**kind) }}
+          {% if let Some(state) = previous_state %}<span class="secondary">было: {{ state.get_label(**kind)|lower }}</span>{% endif %}
         </td>
         <td class="numeric" data-label="Строка">{{ row_number }}</td>
       {% when Subject::BankOffer { offer, previous_offer } %}
-        {{ name_cell(entry, offer.bank_name, offer.program.label()) }}
+        {{ name_cell(entry, offer.bank_name, offer.program.get_label()) }}
         {% let previous = previous_offer.as_ref().unwrap_or(offer) %}
         <td class="numeric" data-label="Ставка">
           {{ offer.rate_pct|number }}%

@@ -42,7 +42,7 @@
     {% if row_errors.count > 0 %}
       {% include "back_office/imports/row_errors.html" %}
     {% endif %}
-    {% if let Some(columns) = kind.columns() %}
+    {% if let Some(columns) = kind.get_columns() %}
       {% include "back_office/imports/columns.html" %}
     {% else %}
       {% include "back_office/imports/feeds.html" %}

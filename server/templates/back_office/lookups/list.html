@@ -30,7 +30,7 @@
               <a class="row-link" href="{{ lookup.get_url("edit") }}">{{ lookup.format_number() }}</a>
               <span class="secondary">{% if lookup.kind == LookupKind::Agreement %}Договор ЦЖЗ{% else %}Выдача свидетельства{% endif %}</span>
             </td>
-            <td data-label="Статус">{{ ui::badge(lookup.state.label(*lookup.kind), lookup.get_intent()) }}</td>
+            <td data-label="Статус">{{ ui::badge(lookup.state.get_label(*lookup.kind), lookup.get_intent()) }}</td>
             <td>{% if let Some(note) = lookup.note %}<span class="muted excerpt">{{ note }}</span>{% endif %}</td>
             <td class="nowrap" data-label="Обновлено">{{ lookup.updated_at|date }}</td>
           </tr>

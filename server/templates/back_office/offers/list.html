@@ -29,7 +29,7 @@
           <tr>
             <td>
               <a class="row-link" href="/back-office/offers/{{ offer.id }}/edit">{{ offer.bank_name }}</a>
-              <span class="secondary">{{ offer.program.label() }}{% if offer.origin == RecordOrigin::DailyJob %} · обновляется ежедневно{% endif %}</span>
+              <span class="secondary">{{ offer.program.get_label() }}{% if offer.origin == RecordOrigin::DailyJob %} · обновляется ежедневно{% endif %}</span>
             </td>
             <td class="numeric" data-label="Ставка"><strong>{{ offer.rate_pct|number }}%</strong></td>
             <td class="numeric" data-label="Кредит до">{{ offer.max_loan_rub|rubles }}</td>

@@ -44,7 +44,7 @@
               </div>
             </td>
             <td data-label="Регион">{% if let Some(region_name) = property.region_name %}{{ region_name }}{% else %}<span class="muted">не указан</span>{% endif %}</td>
-            <td data-label="Класс">{% if let Some(category) = property.price_category %}{{ category.label() }}{% else %}<span class="muted">не указан</span>{% endif %}</td>
+            <td data-label="Класс">{% if let Some(category) = property.price_category %}{{ category.get_label() }}{% else %}<span class="muted">не указан</span>{% endif %}</td>
             <td class="numeric" data-label="Цена от">{{ property.price_from|rubles }}</td>
             <td data-label="Статус">{{ properties::status_badge(property.status, property.is_complete) }}</td>
           </tr>

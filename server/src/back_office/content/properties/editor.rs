@@ -55,7 +55,7 @@ struct FormPage {
 impl FormPage {
     fn list_categories(&self) -> Vec<(String, &'static str)> {
         use PriceCategory::*;
-        list_options([Economy, Comfort, Business], PriceCategory::label)
+        list_options([Economy, Comfort, Business], PriceCategory::get_label)
     }
 
     fn get_status(&self) -> PropertyStatus {
