@@ -1,5 +1,7 @@
 //! The command line of the server binary.
 
+use std::io::{self, Write};
+
 use clap::{Parser, Subcommand};
 use tokio::signal::unix::{SignalKind, signal};
 
@@ -38,8 +40,8 @@ impl Cli {
             Command::Serve(settings) => serve_until_signal(*settings).await,
             Command::Migrate(settings) => database::migrate_database(&settings.database_url).await,
             Command::ExportOpenapi => {
-                println!("{}", router::create_openapi().to_pretty_json()?);
-                Ok(())
+                let document = router::create_openapi().to_pretty_json()?;
+                Ok(writeln!(io::stdout(), "{document}")?)
             }
             Command::Import(command) => command.run().await,
             Command::Specialist(command) => command.run().await,

@@ -44,7 +44,7 @@ pub enum Error {
     Validation(#[from] FieldErrors),
     #[error("the rate limit is exceeded; retry after {retry_after:?}")]
     RateLimited { retry_after: Duration },
-    /// An outage whose cause is logged where it was detected.
+    /// An outage or an overload whose cause is logged where it was detected.
     #[error("the service is unavailable")]
     ServiceUnavailable,
     #[error(transparent)]

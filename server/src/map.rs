@@ -1,5 +1,6 @@
 //! The Mapbox and Yandex pages that the app shows in a WebView.
 
+use anyhow::ensure;
 use askama::Template;
 use axum::Router;
 use axum::extract::State;
@@ -9,6 +10,7 @@ use axum::routing::get;
 
 use crate::error::{Error, Result};
 use crate::http::Path;
+use crate::settings::MapSettings;
 use crate::state::AppState;
 
 const CSS: &str = "text/css; charset=utf-8";
@@ -26,6 +28,17 @@ struct YandexPage<'a> {
     api_key: &'a str,
 }
 
+/// Refuses a secret token, because anyone can read the page that holds it.
+pub fn check_settings(settings: &MapSettings) -> anyhow::Result<()> {
+    if let Ok(access_token) = require_key(settings.mapbox_access_token.as_deref()) {
+        ensure!(
+            access_token.starts_with("pk."),
+            "MAPBOX_ACCESS_TOKEN must be a public token, which starts with \"pk.\""
+        );
+    }
+    Ok(())
+}
+
 pub fn create_routes() -> Router<AppState> {
     Router::new()
         .route("/map/mapbox", get(get_mapbox_page))
@@ -35,10 +48,6 @@ pub fn create_routes() -> Router<AppState> {
 
 async fn get_mapbox_page(State(state): State<AppState>) -> Result<Response> {
     let access_token = require_key(state.settings.map.mapbox_access_token.as_deref())?;
-    // Anyone can read the page, so it must never hold a secret token.
-    if !access_token.starts_with("pk.") {
-        return Err(anyhow::anyhow!("MAPBOX_ACCESS_TOKEN must start with \"pk.\"").into());
-    }
     render_page(&MapboxPage { access_token })
 }
 

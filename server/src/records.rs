@@ -4,6 +4,9 @@ use std::fmt;
 
 use uuid::Uuid;
 
+/// The most rows that one statement reads or writes by key.
+pub const BATCH_SIZE: usize = 10_000;
+
 /// Returns 12 random hexadecimal digits. Random text does not compress, and the catalog holds
 /// thousands of IDs, so they are shorter than UUIDs.
 pub fn generate_record_id() -> String {
@@ -36,6 +39,14 @@ pub struct SaveCounts {
 }
 
 impl SaveCounts {
+    /// Counts an upsert of `row_count` rows that returned `xmax = 0` for each row that it wrote.
+    pub fn add_batch(&mut self, row_count: usize, insert_flags: &[bool]) {
+        for &is_inserted in insert_flags {
+            self.add_outcome(SaveOutcome::from_upsert(Some(is_inserted)));
+        }
+        self.unchanged += row_count - insert_flags.len();
+    }
+
     pub fn add_outcome(&mut self, outcome: SaveOutcome) {
         match outcome {
             SaveOutcome::Added => self.added += 1,

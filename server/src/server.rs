@@ -7,9 +7,10 @@ use anyhow::Context;
 use axum::serve::ListenerExt;
 use tokio::net::TcpListener;
 
-use crate::router;
+use crate::imports::daily_refresh;
 use crate::settings::Settings;
 use crate::state::AppState;
+use crate::{cleanup, content_cache, help_requests, mail, map, router};
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(10);
 
@@ -21,6 +22,7 @@ pub struct Server {
 impl Server {
     /// Binds the listener, then serves requests and runs the background tasks until [`Self::stop`].
     pub async fn start(settings: Settings) -> anyhow::Result<Self> {
+        map::check_settings(&settings.map)?;
         let state = AppState::new(settings).await?;
         let listen_address = state.settings.listen_address;
         let listener = TcpListener::bind(listen_address)
@@ -56,12 +58,9 @@ impl Server {
 }
 
 async fn spawn_background_tasks(state: &AppState) -> anyhow::Result<()> {
-    state.spawn_until_shutdown(crate::back_office::imports::run_cleanup_worker(
-        state.clone(),
-    ));
-    state.spawn_until_shutdown(crate::content_cache::run_refresh_loop(state.clone()));
-    crate::help_requests::spawn_background_tasks(state);
-    crate::imports::daily_refresh::start_scheduler(state).await?;
-    crate::mail::spawn_worker(state)?;
-    Ok(())
+    mail::spawn_worker(state)?;
+    state.spawn_until_shutdown(cleanup::run_cleanup_loop(state.clone()));
+    state.spawn_until_shutdown(content_cache::run_refresh_loop(state.clone()));
+    help_requests::spawn_background_tasks(state);
+    daily_refresh::start_scheduler(state).await
 }

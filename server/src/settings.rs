@@ -5,7 +5,7 @@
 use std::net::{IpAddr, SocketAddr};
 use std::num::NonZeroU32;
 
-use axum::http::HeaderValue;
+use axum::http::header::{HeaderValue, InvalidHeaderValue};
 use clap::{Args, Parser};
 use ipnet::IpNet;
 use lettre::message::Mailbox;
@@ -32,9 +32,9 @@ pub struct Settings {
     #[arg(long, env, default_value = "127.0.0.1:8080")]
     pub listen_address: SocketAddr,
 
-    /// Address at which specialists reach this server.
-    #[arg(long, env, default_value = "http://localhost:8080")]
-    pub public_url: Url,
+    /// Open WebSockets that one instance accepts.
+    #[arg(long, env, default_value = "20000")]
+    pub max_live_sockets: NonZeroU32,
 
     /// Days after a help request has ended until its files are deleted.
     #[arg(long, env, default_value = "180")]
@@ -45,7 +45,7 @@ pub struct Settings {
     pub offers_source_url: Option<Url>,
 
     /// Comma-separated origins that may call the API from a browser, or `*` for any origin.
-    #[arg(long, env, value_delimiter = ',')]
+    #[arg(long, env, value_delimiter = ',', value_parser = parse_origin)]
     pub cors_allowed_origins: Vec<HeaderValue>,
 
     /// Comma-separated addresses or networks of the proxies whose X-Forwarded-For is trusted.
@@ -86,6 +86,10 @@ pub struct MailSettings {
     /// Comma-separated addresses that receive the mail to specialists.
     #[arg(long, env, value_delimiter = ',')]
     pub mail_to: Vec<Mailbox>,
+
+    /// Address at which specialists reach this server, for the links in mail.
+    #[arg(long, env)]
+    pub public_url: Option<Url>,
 }
 
 #[derive(Clone, Args)]
@@ -116,6 +120,11 @@ pub struct RateLimitSettings {
     /// New help requests, replies and files per minute from one network address.
     #[arg(long, env, default_value = "600")]
     pub write_rate_limit_per_address: NonZeroU32,
+}
+
+/// Browsers send an origin without a trailing slash.
+fn parse_origin(value: &str) -> Result<HeaderValue, InvalidHeaderValue> {
+    value.trim().trim_end_matches('/').parse()
 }
 
 fn parse_network(value: &str) -> Result<IpNet, ipnet::AddrParseError> {

@@ -10,7 +10,7 @@ use tokio_util::task::TaskTracker;
 use crate::content_cache::ContentCache;
 use crate::database;
 use crate::files::{self, FileStore};
-use crate::help_requests::Subscriptions;
+use crate::help_requests::{Capacity, Subscriptions};
 use crate::http::RateLimits;
 use crate::settings::Settings;
 
@@ -24,6 +24,7 @@ pub struct Resources {
     pub file_store: FileStore,
     pub content_cache: ContentCache,
     pub rate_limits: RateLimits,
+    pub capacity: Capacity,
     pub subscriptions: Subscriptions,
     /// Cancelled when the instance begins to shut down.
     pub shutdown: CancellationToken,
@@ -38,6 +39,7 @@ impl AppState {
             file_store: files::open_file_store(&settings.file_store)?,
             content_cache: ContentCache::default(),
             rate_limits: RateLimits::new(&settings.rate_limits),
+            capacity: Capacity::new(settings.max_live_sockets),
             subscriptions: Subscriptions::default(),
             shutdown: CancellationToken::new(),
             tasks: TaskTracker::new(),

@@ -19,6 +19,7 @@ export async function launchWithRealServer() {
       SMTP_URL: receiver.url,
       MAIL_FROM: 'app@example.org',
       MAIL_TO: 'specialists@example.org',
+      PUBLIC_URL: 'https://api.example.org',
     },
   });
   const phone = await createPhone(server);

@@ -8,7 +8,7 @@ use askama::{Error, Result, Values, filter_fn};
 use chrono::{DateTime, NaiveDate, NaiveTime, Utc};
 
 use super::format;
-use crate::calendar::{MOSCOW_OFFSET, get_moscow_today};
+use crate::calendar::{MOSCOW_OFFSET, get_moscow_today, to_moscow_date};
 
 pub trait ToDateTime {
     fn to_date_time(&self) -> DateTime<Utc>;
@@ -69,12 +69,7 @@ pub fn phone(value: impl Display, _: &dyn Values) -> Result<String> {
 
 #[filter_fn]
 pub fn date(value: impl ToDateTime, _: &dyn Values) -> Result<String> {
-    Ok(format::format_date(
-        value
-            .to_date_time()
-            .with_timezone(&MOSCOW_OFFSET)
-            .date_naive(),
-    ))
+    Ok(format::format_date(to_moscow_date(value.to_date_time())))
 }
 
 #[filter_fn]

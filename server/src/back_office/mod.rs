@@ -23,6 +23,7 @@ use tower_http::csrf::CsrfLayer;
 use tower_http::set_header::SetResponseHeaderLayer;
 
 use crate::error::Error;
+use crate::help_requests::INBOX_PATH;
 use crate::state::AppState;
 
 pub use access::CurrentSpecialist;
@@ -33,7 +34,7 @@ pub use paging::{Page, Paging};
 pub use routes::Routes;
 
 const ROOT_PATH: &str = "/back-office";
-const HOME_PATH: &str = "/back-office/requests";
+const HOME_PATH: &str = INBOX_PATH;
 const CONTENT_SECURITY_POLICY: &str = "default-src 'self'; object-src 'none'; base-uri 'none'; \
                                        form-action 'self'; frame-ancestors 'none'";
 

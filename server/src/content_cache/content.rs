@@ -4,6 +4,7 @@ use anyhow::Context;
 use serde::Serialize;
 use sqlx::PgPool;
 
+use crate::calendar::get_moscow_today;
 use crate::catalog::{self, PropertyFilter};
 use crate::error::Result;
 use crate::{association, news, offers, regions};
@@ -25,13 +26,16 @@ impl Content {
 
     /// Returns `None` if the content does not exist.
     pub(super) async fn load_json(&self, pool: &PgPool) -> Result<Option<Vec<u8>>> {
+        let today = get_moscow_today();
         let json = match self {
             Self::Properties(filter) => catalog::serialize_properties(pool, filter).await?,
             Self::Regions => serialize_json(regions::fetch_regions(pool).await?)?,
-            Self::BankOffers => serialize_json(offers::fetch_current_bank_offers(pool).await?)?,
+            Self::BankOffers => {
+                serialize_json(offers::fetch_current_bank_offers(pool, today).await?)?
+            }
             Self::News => serialize_json(news::fetch_published_news(pool).await?)?,
             Self::Association => serialize_json(association::fetch_association(pool).await?)?,
-            Self::SchemeParams => match offers::fetch_current_scheme_params(pool).await? {
+            Self::SchemeParams => match offers::fetch_current_scheme_params(pool, today).await? {
                 Some(params) => serialize_json(params)?,
                 None => return Ok(None),
             },

@@ -6,5 +6,5 @@ mod renditions;
 mod store;
 
 pub use photo_routes::create_routes;
-pub use photos::{MAX_PHOTO_BYTES, PhotoPath, check_photo, store_photo};
-pub use store::{FileStore, open_file_store};
+pub use photos::{MAX_PHOTO_BYTES, PhotoPath, check_photo, delete_unused_photos, store_photo};
+pub use store::{FileStore, delete_object, fetch_object, open_file_store};

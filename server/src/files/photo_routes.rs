@@ -3,9 +3,9 @@
 use axum::extract::State;
 use axum::http::header;
 use axum::response::{IntoResponse, Response};
-use object_store::ObjectStoreExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
+use super::fetch_object;
 use super::photos::{get_card_path, get_full_path};
 use crate::error::{Error, Result};
 use crate::http::Path;
@@ -43,11 +43,10 @@ async fn get_card_photo(
     serve_photo(&state, get_card_path(&id.0)).await
 }
 
-async fn serve_photo(state: &AppState, location: object_store::path::Path) -> Result<Response> {
-    let object = match state.file_store.get(&location).await {
-        Err(object_store::Error::NotFound { .. }) => return Err(Error::NotFound),
-        result => result?,
-    };
+async fn serve_photo(state: &AppState, path: object_store::path::Path) -> Result<Response> {
+    let object = fetch_object(&state.file_store, &path)
+        .await?
+        .ok_or(Error::NotFound)?;
     let headers = [
         (header::CONTENT_TYPE, "image/jpeg"),
         (header::CACHE_CONTROL, "public, max-age=31536000, immutable"),

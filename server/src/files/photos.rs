@@ -1,4 +1,4 @@
-//! Storing photos under IDs derived from their content.
+//! Photos in the file store, under IDs derived from their content.
 
 use bytes::Bytes;
 use image::ImageError;
@@ -6,9 +6,10 @@ use object_store::ObjectStoreExt;
 use object_store::path::Path;
 use serde::{Serialize, Serializer};
 use sha2::{Digest, Sha256};
+use sqlx::PgPool;
 
-use super::FileStore;
 use super::renditions::{Renditions, create_renditions};
+use super::{FileStore, delete_object};
 use crate::error::{Error, Result};
 
 pub const MAX_PHOTO_BYTES: usize = 20 * 1024 * 1024;
@@ -26,12 +27,17 @@ impl Serialize for PhotoPath {
     }
 }
 
-/// Stores the renditions of a JPEG, PNG or WebP file and returns the photo's ID.
+/// Stores the renditions of a JPEG, PNG or WebP file and returns the photo's ID. The photo is
+/// deleted later unless a record references it.
 ///
 /// Fails with [`Error::PayloadTooLarge`] past the size or pixel limits, and with
 /// [`Error::UnsupportedMediaType`] if `source` does not decode.
-pub async fn store_photo(file_store: &FileStore, source: Bytes) -> Result<String> {
+pub async fn store_photo(pool: &PgPool, file_store: &FileStore, source: Bytes) -> Result<String> {
     let photo_id = compute_photo_id(&source);
+    // Precedes the existence check: it waits for a running deletion and postpones a pending one.
+    sqlx::query!("SELECT schedule_photo_deletions(ARRAY[$1])", photo_id)
+        .execute(pool)
+        .await?;
     let card_path = get_card_path(&photo_id);
     match file_store.head(&card_path).await {
         Ok(_) => {}
@@ -53,6 +59,24 @@ pub async fn check_photo(source: Bytes) -> Result<String> {
     let photo_id = compute_photo_id(&source);
     render_photo(source).await?;
     Ok(photo_id)
+}
+
+/// Deletes the photos in `photo_deletions` that are due and that no record references.
+pub async fn delete_unused_photos(pool: &PgPool, file_store: &FileStore) -> Result<()> {
+    let mut transaction = pool.begin().await?;
+    let photo_ids = sqlx::query_scalar!(
+        r#"WITH due AS (DELETE FROM photo_deletions WHERE due_at <= now() RETURNING photo_id)
+        SELECT photo_id AS "photo_id!" FROM due
+        EXCEPT SELECT unnest(photo_ids) FROM properties
+        EXCEPT SELECT photo_id FROM news_items"#
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    for photo_id in photo_ids {
+        delete_object(file_store, &get_card_path(&photo_id)).await?;
+        delete_object(file_store, &get_full_path(&photo_id)).await?;
+    }
+    Ok(transaction.commit().await?)
 }
 
 pub(super) fn get_full_path(photo_id: &str) -> Path {

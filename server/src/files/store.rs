@@ -1,5 +1,7 @@
-//! Opens the store that `FILE_STORE_URL` names.
+//! The store that `FILE_STORE_URL` names.
 
+use std::fs::DirBuilder;
+use std::os::unix::fs::DirBuilderExt;
 use std::path::Path;
 use std::sync::Arc;
 use std::time::Duration;
@@ -7,13 +9,16 @@ use std::time::Duration;
 use anyhow::{Context, anyhow, bail, ensure};
 use object_store::aws::{AmazonS3Builder, AmazonS3ConfigKey};
 use object_store::local::LocalFileSystem;
+use object_store::path::Path as ObjectPath;
 use object_store::prefix::PrefixStore;
-use object_store::{ObjectStore, RetryConfig};
+use object_store::{GetResult, ObjectStore, ObjectStoreExt, RetryConfig};
 use url::Url;
 
 use crate::settings::FileStoreSettings;
 
 const DEFAULT_DIRECTORY: &str = "data/files";
+/// The directory holds users' documents, so other accounts on the host get no access.
+const DIRECTORY_MODE: u32 = 0o700;
 /// The library's default of three minutes would outlast the app's 15-second timeout.
 const S3_RETRY_TIMEOUT: Duration = Duration::from_secs(5);
 const S3_MAX_RETRIES: usize = 2;
@@ -34,8 +39,29 @@ pub fn open_file_store(settings: &FileStoreSettings) -> anyhow::Result<FileStore
     }
 }
 
+/// Returns `None` if `path` has no object.
+pub async fn fetch_object(
+    file_store: &FileStore,
+    path: &ObjectPath,
+) -> object_store::Result<Option<GetResult>> {
+    match file_store.get(path).await {
+        Err(object_store::Error::NotFound { .. }) => Ok(None),
+        result => result.map(Some),
+    }
+}
+
+/// Also succeeds if `path` has no object.
+pub async fn delete_object(file_store: &FileStore, path: &ObjectPath) -> object_store::Result<()> {
+    match file_store.delete(path).await {
+        Err(object_store::Error::NotFound { .. }) => Ok(()),
+        result => result,
+    }
+}
+
 fn open_directory(directory: &Path) -> anyhow::Result<FileStore> {
-    std::fs::create_dir_all(directory).with_context(|| {
+    let mut builder = DirBuilder::new();
+    builder.recursive(true).mode(DIRECTORY_MODE);
+    builder.create(directory).with_context(|| {
         format!(
             "cannot create the FILE_STORE_URL directory {}",
             directory.display()
@@ -62,6 +88,6 @@ fn open_bucket(url: &Url) -> anyhow::Result<FileStore> {
             .is_some(),
         "AWS_ACCESS_KEY_ID is not set"
     );
-    let prefix = object_store::path::Path::from_url_path(url.path())?;
+    let prefix = ObjectPath::from_url_path(url.path())?;
     Ok(Arc::new(PrefixStore::new(builder.build()?, prefix)))
 }

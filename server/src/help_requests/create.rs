@@ -5,7 +5,7 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::read::find_request;
+use super::read::fetch_request;
 use super::replies::MAX_USER_TEXT_LENGTH;
 use super::types::{HelpRequest, InsertOutcome, StateChange};
 use super::{HelpRequestState, HelpRequestType, INBOX_PATH};
@@ -93,7 +93,7 @@ pub async fn create_request(
     .map_err(convert_insert_error)?;
 
     let Some(inserted) = inserted else {
-        let stored = find_request(state, device_id, id)
+        let stored = fetch_request(state, device_id, id)
             .await?
             .ok_or(Error::IdConflict)?;
         return Ok((InsertOutcome::AlreadyStored, stored));

@@ -2,6 +2,7 @@
 
 mod access;
 pub mod attachments;
+mod capacity;
 mod create;
 mod live;
 mod read;
@@ -13,6 +14,7 @@ mod transitions;
 mod types;
 
 pub use access::Actor;
+pub use capacity::Capacity;
 pub use live::Subscriptions;
 pub use removal::erase_request;
 pub use replies::{MAX_FILES_PER_REPLY, NewAttachment, NewReply, add_reply};
@@ -32,6 +34,5 @@ pub fn get_request_path(number: i64) -> String {
 
 pub fn spawn_background_tasks(state: &AppState) {
     state.spawn_until_shutdown(live::listen_for_changes(state.clone()));
-    state.spawn_until_shutdown(attachments::run_expiry_worker(state.clone()));
     state.spawn_until_shutdown(attachments::run_deletion_worker(state.clone()));
 }

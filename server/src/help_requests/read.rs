@@ -30,21 +30,21 @@ struct RequestRow {
 }
 
 /// Returns the device's requests, most recently updated first.
-pub async fn list_requests(state: &AppState, device_id: DeviceId) -> Result<Vec<HelpRequest>> {
-    select_requests(state, device_id, None).await
+pub async fn fetch_requests(state: &AppState, device_id: DeviceId) -> Result<Vec<HelpRequest>> {
+    fetch_matching_requests(state, device_id, None).await
 }
 
-pub async fn find_request(
+pub async fn fetch_request(
     state: &AppState,
     device_id: DeviceId,
     request_id: Uuid,
 ) -> Result<Option<HelpRequest>> {
-    Ok(select_requests(state, device_id, Some(request_id))
+    Ok(fetch_matching_requests(state, device_id, Some(request_id))
         .await?
         .pop())
 }
 
-async fn select_requests(
+async fn fetch_matching_requests(
     state: &AppState,
     device_id: DeviceId,
     request_id: Option<Uuid>,

@@ -1,5 +1,6 @@
 //! The app's help request routes.
 
+use axum::body::HttpBody;
 use axum::extract::{DefaultBodyLimit, FromRequest, Request, State};
 use axum::http::StatusCode;
 use axum::response::Response;
@@ -11,7 +12,7 @@ use uuid::Uuid;
 
 use super::attachments::{MAX_FILE_BYTES, serve_attachment, store_upload};
 use super::create::{NewHelpRequest, create_request};
-use super::read::{find_request, list_requests};
+use super::read::{fetch_request, fetch_requests};
 use super::removal::delete_request;
 use super::transitions::close_request;
 use super::types::{HelpRequest, InsertOutcome};
@@ -65,7 +66,7 @@ async fn list_help_requests(
     Query(parameters): Query<ListParameters>,
 ) -> Result<Json<Vec<HelpRequest>>> {
     let device_id = DeviceId::resolve(device_id, parameters.device_id)?;
-    Ok(Json(list_requests(&state, device_id).await?))
+    Ok(Json(fetch_requests(&state, device_id).await?))
 }
 
 /// Creates a help request. Repeating an `id` returns the stored request with status 200.
@@ -105,7 +106,7 @@ async fn close_help_request(
     Path(id): Path<Uuid>,
 ) -> Result<Json<HelpRequest>> {
     close_request(&state.pool, device_id, id).await?;
-    let request = find_request(&state, device_id, id)
+    let request = fetch_request(&state, device_id, id)
         .await?
         .ok_or(Error::NotFound)?;
     Ok(Json(request))
@@ -149,7 +150,7 @@ async fn create_reply(
         .writes
         .check_client(Some(device_id), address)?;
     let outcome = add_reply(&state.pool, Actor::Device(device_id), id, reply).await?;
-    let request = find_request(&state, device_id, id)
+    let request = fetch_request(&state, device_id, id)
         .await?
         .ok_or(Error::NotFound)?;
     Ok((get_status(outcome), Json(request)))
@@ -171,11 +172,13 @@ async fn upload_attachment(
     Path((id, attachment_id)): Path<(Uuid, Uuid)>,
     request: Request,
 ) -> Result<StatusCode> {
-    // The body is read only within the rate limit.
+    // The body is read only within the rate limit and the capacity.
     state
         .rate_limits
         .writes
         .check_client(Some(device_id), address)?;
+    let content_length = request.body().size_hint().exact();
+    let _permit = state.capacity.reserve_upload(content_length)?;
     let RawBody(content) = RawBody::from_request(request, &state).await?;
     store_upload(&state, Actor::Device(device_id), id, attachment_id, content).await?;
     Ok(StatusCode::NO_CONTENT)

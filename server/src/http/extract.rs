@@ -47,14 +47,14 @@ impl<S: Send + Sync> FromRequest<S> for RawBody {
     }
 }
 
-/// Deserializes an optional query parameter for which `name=` means the same as its absence.
+/// Deserializes an optional query parameter whose blank value means the same as its absence.
 pub fn deserialize_empty_as_none<'de, D, T>(deserializer: D) -> Result<Option<T>, D::Error>
 where
     D: Deserializer<'de>,
     T: Deserialize<'de>,
 {
     Option::<String>::deserialize(deserializer)?
-        .filter(|value| !value.is_empty())
+        .filter(|value| !value.trim().is_empty())
         .map(|value| T::deserialize(value.into_deserializer()))
         .transpose()
 }

@@ -1,14 +1,11 @@
 //! Calendar dates as spreadsheets spell them.
 
-use std::ops::RangeInclusive;
-
 use calamine::{Data, DataType};
 use chrono::{Datelike, NaiveDate};
 
 use super::CellError;
+use crate::validation::YEAR_RANGE;
 
-/// Excludes the readings in which a format takes a day or a two-digit year for the full year.
-const PLAUSIBLE_YEARS: RangeInclusive<i32> = 2000..=2099;
 const DATE_FORMATS: [&str; 10] = [
     "%d.%m.%Y",
     "%Y-%m-%d",
@@ -65,8 +62,9 @@ fn parse_serial_date(text: &str) -> Option<NaiveDate> {
     Data::Int(day_count.into()).as_date().filter(is_plausible)
 }
 
+/// Excludes the results in which a format takes a day or a two-digit year for the full year.
 fn is_plausible(date: &NaiveDate) -> bool {
-    PLAUSIBLE_YEARS.contains(&date.year())
+    YEAR_RANGE.contains(&date.year())
 }
 
 #[cfg(test)]

@@ -2,8 +2,8 @@
 
 use super::CellError;
 
-const RUBLE_SUFFIXES: &[&str] = &["₽", "руб.", "руб", "р."];
-const MONTH_SUFFIXES: &[&str] = &["мес.", "мес"];
+const RUBLE_UNITS: &[&str] = &["₽", "руб.", "руб", "р."];
+const MONTH_UNITS: &[&str] = &["мес.", "мес"];
 
 /// Parses a number too small to have thousands separators, so a comma is its decimal mark.
 pub fn parse_decimal(text: &str) -> Result<f64, CellError> {
@@ -26,23 +26,29 @@ pub fn parse_percent(text: &str) -> Result<f64, CellError> {
 
 /// Parses an amount of money and rounds it to whole rubles.
 pub fn parse_rubles(text: &str) -> Result<i64, CellError> {
-    Ok(parse_grouped_number(text, RUBLE_SUFFIXES)?.round() as i64)
+    Ok(parse_grouped_number(text, RUBLE_UNITS)?.round() as i64)
 }
 
 pub fn parse_month_count(text: &str) -> Result<i32, CellError> {
-    match parse_grouped_number(text, MONTH_SUFFIXES)? {
+    match parse_grouped_number(text, MONTH_UNITS)? {
         number if number.fract() == 0.0 => Ok(number as i32),
         _ => Err(CellError::FractionalNumber),
     }
 }
 
-/// Parses a number whose thousands may be separated by spaces, commas or points.
-fn parse_grouped_number(text: &str, unit_suffixes: &[&str]) -> Result<f64, CellError> {
+/// Removes all white space and one of `units` from the end.
+pub fn remove_unit(text: &str, units: &[&str]) -> String {
     let text: String = text.split_whitespace().collect();
-    let digits = unit_suffixes
+    units
         .iter()
-        .find_map(|suffix| text.strip_suffix(suffix))
-        .unwrap_or(&text);
+        .find_map(|unit| text.strip_suffix(unit))
+        .unwrap_or(&text)
+        .to_owned()
+}
+
+/// Parses a number whose thousands may be separated by spaces, commas or points.
+fn parse_grouped_number(text: &str, units: &[&str]) -> Result<f64, CellError> {
+    let digits = &remove_unit(text, units);
     let groups: Vec<&str> = digits.split([',', '.']).collect();
     match groups[..] {
         [integer, fraction] if integer.len() <= 3 && is_thousands_group(fraction) => {

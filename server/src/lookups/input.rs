@@ -6,10 +6,8 @@ use sqlx::PgConnection;
 
 use super::{LookupKind, LookupState, get_match_key, parse_lookup_number};
 use crate::error::Result;
-use crate::records::SaveCounts;
+use crate::records::{BATCH_SIZE, SaveCounts};
 use crate::validation::{FieldErrorCode, FieldErrors, Valid, Validate};
-
-const BATCH_SIZE: usize = 10_000;
 
 #[derive(Clone, Debug, PartialEq, Deserialize)]
 #[serde(deny_unknown_fields, rename_all = "camelCase")]
@@ -45,14 +43,7 @@ pub async fn save_lookups(
 ) -> Result<SaveCounts> {
     let mut counts = SaveCounts::default();
     for batch in lookups.chunks(BATCH_SIZE) {
-        let insert_flags = upsert_batch(connection, batch).await?;
-        let added_count = insert_flags
-            .iter()
-            .filter(|is_inserted| **is_inserted)
-            .count();
-        counts.added += added_count;
-        counts.changed += insert_flags.len() - added_count;
-        counts.unchanged += batch.len() - insert_flags.len();
+        counts.add_batch(batch.len(), &upsert_batch(connection, batch).await?);
     }
     Ok(counts)
 }

@@ -11,7 +11,7 @@ use url::Url;
 use uuid::Uuid;
 
 use super::Mail;
-use crate::settings::Settings;
+use crate::settings::MailSettings;
 
 const DEFAULT_SEND_TIMEOUT: Duration = Duration::from_secs(30);
 
@@ -25,25 +25,22 @@ pub struct Mailer {
 
 impl Mailer {
     /// Returns `None` if `SMTP_URL` is not set.
-    pub fn from_settings(settings: &Settings) -> anyhow::Result<Option<Self>> {
-        let Some(smtp_url) = &settings.mail.smtp_url else {
+    pub fn from_settings(settings: &MailSettings) -> anyhow::Result<Option<Self>> {
+        let settings = settings.clone();
+        let Some(smtp_url) = settings.smtp_url else {
             return Ok(None);
         };
-        ensure!(
-            !settings.mail.mail_to.is_empty(),
-            "SMTP_URL requires MAIL_TO"
-        );
+        ensure!(!settings.mail_to.is_empty(), "SMTP_URL requires MAIL_TO");
+        let public_url = settings
+            .public_url
+            .filter(|url| matches!(url.scheme(), "http" | "https"));
         Ok(Some(Self {
-            transport: AsyncSmtpTransport::<Tokio1Executor>::from_url(smtp_url)
+            transport: AsyncSmtpTransport::<Tokio1Executor>::from_url(&smtp_url)
                 .context("SMTP_URL is not an SMTP connection URL")?
                 .build(),
-            sender: settings
-                .mail
-                .mail_from
-                .clone()
-                .context("SMTP_URL requires MAIL_FROM")?,
-            recipients: settings.mail.mail_to.clone().into(),
-            public_url: settings.public_url.clone(),
+            sender: settings.mail_from.context("SMTP_URL requires MAIL_FROM")?,
+            recipients: settings.mail_to.into(),
+            public_url: public_url.context("SMTP_URL requires an HTTP or HTTPS PUBLIC_URL")?,
             send_timeout: DEFAULT_SEND_TIMEOUT,
         }))
     }

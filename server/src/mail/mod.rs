@@ -20,7 +20,7 @@ pub struct Mail {
 
 /// Starts sending queued mail. Without `SMTP_URL`, mail waits in the outbox.
 pub fn spawn_worker(state: &AppState) -> anyhow::Result<()> {
-    let Some(mailer) = Mailer::from_settings(&state.settings)? else {
+    let Some(mailer) = Mailer::from_settings(&state.settings.mail)? else {
         tracing::warn!("SMTP_URL is not set; mail stays in the outbox");
         return Ok(());
     };

@@ -2,13 +2,13 @@
 
 use chrono::NaiveDate;
 use serde::{Deserialize, Serialize};
-use sqlx::PgExecutor;
+use sqlx::types::Json;
+use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
 
 use super::RecordOrigin;
-use crate::calendar::get_moscow_today;
 use crate::error::Result;
-use crate::records::SaveOutcome;
+use crate::records::{BATCH_SIZE, SaveCounts};
 use crate::validation::{FieldErrors, MAX_AMOUNT_RUB, PERCENT_RANGE, Valid, Validate};
 
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
@@ -67,6 +67,7 @@ impl Validate for BankOffer {
 
 pub async fn fetch_current_bank_offers(
     executor: impl PgExecutor<'_>,
+    today: NaiveDate,
 ) -> sqlx::Result<Vec<BankOffer>> {
     sqlx::query_as!(
         BankOffer,
@@ -75,44 +76,69 @@ pub async fn fetch_current_bank_offers(
         FROM bank_offers
         WHERE valid_from <= $1 AND (valid_to IS NULL OR valid_to >= $1)
         ORDER BY rate_pct, id"#,
-        get_moscow_today(),
+        today,
     )
     .fetch_all(executor)
     .await
 }
 
-/// Adds or replaces the offer with `offer.id`, as far as `origin` may; see [`RecordOrigin`].
-pub async fn save_bank_offer(
-    executor: impl PgExecutor<'_>,
-    offer: &Valid<BankOffer>,
+/// Returns current, past and future offers: those of `origin`, or all of them.
+pub async fn fetch_all_bank_offers(
+    connection: &mut PgConnection,
+    origin: Option<RecordOrigin>,
+) -> sqlx::Result<Vec<BankOffer>> {
+    sqlx::query_as!(
+        BankOffer,
+        r#"SELECT id, bank_name, program AS "program: _", rate_pct, max_loan_rub, min_down_pct,
+            max_term_months, valid_from, valid_to
+        FROM bank_offers WHERE origin = coalesce($1, origin) ORDER BY id COLLATE "C""#,
+        origin as Option<RecordOrigin>,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+/// Adds or replaces `offers` by ID, as far as `origin` may; see [`RecordOrigin`].
+pub async fn save_bank_offers(
+    connection: &mut PgConnection,
+    offers: &[Valid<BankOffer>],
     origin: RecordOrigin,
-) -> Result<SaveOutcome> {
-    let is_inserted = sqlx::query_scalar!(
+) -> Result<SaveCounts> {
+    let mut counts = SaveCounts::default();
+    for batch in offers.chunks(BATCH_SIZE) {
+        counts.add_batch(batch.len(), &upsert_batch(connection, batch, origin).await?);
+    }
+    Ok(counts)
+}
+
+/// Returns, for each row that it wrote, whether the row is new.
+async fn upsert_batch(
+    connection: &mut PgConnection,
+    batch: &[Valid<BankOffer>],
+    origin: RecordOrigin,
+) -> sqlx::Result<Vec<bool>> {
+    sqlx::query_scalar!(
         r#"INSERT INTO bank_offers AS stored (
             id, bank_name, program, rate_pct, max_loan_rub, min_down_pct, max_term_months,
             valid_from, valid_to, origin
         )
-        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+        SELECT *, $2::record_origin FROM jsonb_to_recordset($1) AS offers (
+            id text, "bankName" text, program offer_program, "ratePct" float8,
+            "maxLoanRub" bigint, "minDownPct" float8, "maxTermMonths" integer,
+            "validFrom" date, "validTo" date
+        )
         ON CONFLICT (id) DO UPDATE SET
-            bank_name = $2, program = $3, rate_pct = $4, max_loan_rub = $5, min_down_pct = $6,
-            max_term_months = $7, valid_from = $8, valid_to = $9, origin = $10
-        WHERE (excluded.origin = 'manual' OR stored.origin = 'daily_job') AND (
-            stored.bank_name, stored.program, stored.rate_pct, stored.max_loan_rub,
-            stored.min_down_pct, stored.max_term_months, stored.valid_from, stored.valid_to
-        ) IS DISTINCT FROM ($2, $3, $4, $5, $6, $7, $8, $9)
+            bank_name = excluded.bank_name, program = excluded.program,
+            rate_pct = excluded.rate_pct, max_loan_rub = excluded.max_loan_rub,
+            min_down_pct = excluded.min_down_pct, max_term_months = excluded.max_term_months,
+            valid_from = excluded.valid_from, valid_to = excluded.valid_to,
+            origin = excluded.origin
+        WHERE (excluded.origin = 'manual' OR stored.origin = 'daily_job')
+            AND to_jsonb(stored) - 'origin' <> to_jsonb(excluded) - 'origin'
         RETURNING xmax = 0 AS "is_inserted!""#,
-        offer.id,
-        offer.bank_name,
-        offer.program as OfferProgram,
-        offer.rate_pct,
-        offer.max_loan_rub,
-        offer.min_down_pct,
-        offer.max_term_months,
-        offer.valid_from,
-        offer.valid_to,
+        Json(batch) as _,
         origin as RecordOrigin,
     )
-    .fetch_optional(executor)
-    .await?;
-    Ok(SaveOutcome::from_upsert(is_inserted))
+    .fetch_all(connection)
+    .await
 }

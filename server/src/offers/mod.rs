@@ -4,7 +4,9 @@ mod bank_offers;
 mod routes;
 mod scheme_params;
 
-pub use bank_offers::{BankOffer, OfferProgram, fetch_current_bank_offers, save_bank_offer};
+pub use bank_offers::{
+    BankOffer, OfferProgram, fetch_all_bank_offers, fetch_current_bank_offers, save_bank_offers,
+};
 pub use routes::create_routes;
 pub use scheme_params::{
     DEFAULT_MAX_AGE_YEARS, DEFAULT_MIN_MEMBERSHIP_YEARS, SchemeParams, fetch_current_scheme_params,

@@ -1,12 +1,11 @@
 //! The scheme's yearly parameters.
 
-use chrono::Datelike;
+use chrono::{Datelike, NaiveDate};
 use serde::{Deserialize, Serialize};
 use sqlx::PgExecutor;
 use utoipa::ToSchema;
 
 use super::RecordOrigin;
-use crate::calendar::get_moscow_today;
 use crate::error::Result;
 use crate::records::SaveOutcome;
 use crate::validation::{FieldErrors, MAX_AMOUNT_RUB, Valid, Validate, YEAR_RANGE};
@@ -51,12 +50,13 @@ impl Validate for SchemeParams {
 /// Returns the parameters of the newest year that has begun in Moscow.
 pub async fn fetch_current_scheme_params(
     executor: impl PgExecutor<'_>,
+    today: NaiveDate,
 ) -> sqlx::Result<Option<SchemeParams>> {
     sqlx::query_as!(
         SchemeParams,
         "SELECT year, annual_contribution_rub, max_age_years, min_membership_years
          FROM scheme_params WHERE year <= $1 ORDER BY year DESC LIMIT 1",
-        get_moscow_today().year(),
+        today.year(),
     )
     .fetch_optional(executor)
     .await

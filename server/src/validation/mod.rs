@@ -1,5 +1,6 @@
 //! Rules for what people type, paste and import. Input is normalized first and checked second.
 
+mod coordinates;
 mod field_errors;
 mod phone_number;
 mod record_id;
@@ -7,6 +8,9 @@ mod text;
 
 use std::ops::{Deref, RangeInclusive};
 
+use serde::Serialize;
+
+pub use coordinates::{Coordinates, LATITUDE_RANGE, LONGITUDE_RANGE};
 pub use field_errors::{FieldErrorCode, FieldErrors};
 pub use phone_number::PhoneNumber;
 pub use record_id::RecordId;
@@ -14,8 +18,6 @@ pub use text::{
     LAWYER_TEXT_LENGTH, PERSON_NAME_LENGTH, is_dash, is_invisible, normalize_text, parse_text,
 };
 
-pub const LATITUDE_RANGE: RangeInclusive<f64> = -90.0..=90.0;
-pub const LONGITUDE_RANGE: RangeInclusive<f64> = -180.0..=180.0;
 pub const PERCENT_RANGE: RangeInclusive<f64> = 0.0..=100.0;
 pub const YEAR_RANGE: RangeInclusive<i32> = 2000..=2100;
 pub const MAX_AMOUNT_RUB: i64 = 10_000_000_000;
@@ -33,7 +35,7 @@ pub trait Validate: Sized {
 }
 
 /// An input that has passed [`Validate::validate`]. Save functions accept nothing else.
-#[derive(Clone, Debug, PartialEq)]
+#[derive(Clone, Debug, PartialEq, Serialize)]
 pub struct Valid<T>(T);
 
 impl<T> Valid<T> {

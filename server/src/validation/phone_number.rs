@@ -10,12 +10,6 @@ const NATIONAL_DIGIT_COUNT: usize = 10;
 #[derive(Clone, Debug, PartialEq, Eq)]
 pub struct PhoneNumber(String);
 
-impl PhoneNumber {
-    pub fn as_str(&self) -> &str {
-        &self.0
-    }
-}
-
 impl FromStr for PhoneNumber {
     type Err = FieldErrorCode;
 

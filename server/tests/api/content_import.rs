@@ -34,7 +34,10 @@ async fn run_import(
 async fn get_error_message(content: impl ToString) -> String {
     let output = run_import(&TestServer::start().await, content, &[]).await;
     assert!(!output.is_success, "{output:?}");
-    output.stderr.trim_end().to_owned()
+    let message = output
+        .stderr
+        .strip_prefix("error: cannot import content.json: ");
+    message.unwrap().trim_end().to_owned()
 }
 
 async fn get_property_error(overrides: Value) -> String {
@@ -132,7 +135,7 @@ async fn saves_no_record_if_a_later_one_is_refused() {
 
     assert_eq!(
         output.stderr,
-        "error: properties[1] (id \"b\"): regionCode: not_found\n"
+        "error: cannot import content.json: properties[1] (id \"b\"): regionCode: not_found\n"
     );
     assert_eq!(
         server.create_client().get("/properties").await.json(),
@@ -153,7 +156,7 @@ async fn accepts_a_byte_order_mark() {
 async fn names_a_field_that_breaks_a_rule() {
     assert_eq!(
         get_property_error(json!({ "discountPct": 101 })).await,
-        r#"error: properties[0] (id "park"): discountPct: out_of_range"#
+        r#"properties[0] (id "park"): discountPct: out_of_range"#
     );
 }
 
@@ -161,7 +164,7 @@ async fn names_a_field_that_breaks_a_rule() {
 async fn names_a_field_of_the_wrong_type() {
     assert_eq!(
         get_property_error(json!({ "lat": "45" })).await,
-        r#"error: properties[0] (id "park"): lat: invalid type: string "45", expected f64"#
+        r#"properties[0] (id "park"): lat: invalid type: string "45", expected f64"#
     );
 }
 
@@ -185,7 +188,7 @@ async fn names_a_misspelled_field() {
 async fn names_a_photo_that_is_not_an_image() {
     assert_eq!(
         get_property_error(json!({ "photos": ["content.json"] })).await,
-        "error: properties[0] (id \"park\"): photos: content.json: \
+        "properties[0] (id \"park\"): photos: content.json: \
          the file is not a JPEG, PNG or WebP image"
     );
 }
@@ -196,7 +199,7 @@ async fn names_both_records_with_one_key() {
 
     assert_eq!(
         get_error_message(json!({ "bankOffers": offers })).await,
-        r#"error: bankOffers[1] (id "redut"): duplicate of bankOffers[0]"#
+        r#"bankOffers[1] (id "redut"): duplicate of bankOffers[0]"#
     );
 }
 
@@ -206,7 +209,7 @@ async fn refuses_a_lookup_state_of_the_other_kind() {
 
     assert_eq!(
         get_error_message(json!({ "lookups": [lookup] })).await,
-        r#"error: lookups[0] (number "2611-00012345"): state: out_of_range"#
+        r#"lookups[0] (number "2611-00012345"): state: out_of_range"#
     );
 }
 

@@ -16,6 +16,7 @@ mod middleware;
 mod news;
 mod offers;
 mod openapi;
+mod photo_cleanup;
 mod photos;
 mod properties;
 mod property_input;

@@ -70,3 +70,16 @@ async fn allows_a_configured_origin_to_send_the_device_id() {
     assert_eq!(response.header("access-control-allow-origin"), APP_ORIGIN);
     assert_eq!(response.header("access-control-allow-headers"), "*");
 }
+
+#[tokio::test]
+async fn ignores_spaces_and_trailing_slashes_in_the_configured_origins() {
+    let origins = "https://other.example, https://app.example/";
+    let server = TestServer::start_with(&[("CORS_ALLOWED_ORIGINS", origins)]).await;
+
+    let response = server
+        .create_client()
+        .get_with_header("/regions", "origin", APP_ORIGIN)
+        .await;
+
+    assert_eq!(response.header("access-control-allow-origin"), APP_ORIGIN);
+}

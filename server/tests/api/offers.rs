@@ -1,6 +1,6 @@
-use chrono::{Datelike, Days};
-use military_mortgage_server::calendar::get_moscow_today;
-use military_mortgage_server::offers::{BankOffer, RecordOrigin, save_bank_offer};
+use military_mortgage_server::offers::{
+    BankOffer, RecordOrigin, fetch_current_bank_offers, save_bank_offers,
+};
 use military_mortgage_server::validation::Validate;
 use serde_json::{Value, json};
 
@@ -25,11 +25,30 @@ async fn returns_all_fields_of_an_offer() {
 #[tokio::test]
 async fn lists_an_offer_from_its_first_day_through_its_last() {
     let server = TestServer::start().await;
-    let today = get_moscow_today();
+    let offer = create_bank_offer(json!({ "validFrom": "2026-02-01", "validTo": "2026-02-28" }));
+    server
+        .import_content(json!({ "bankOffers": [offer] }))
+        .await;
+
+    for (today, expected_count) in [
+        ("2026-01-31", 0),
+        ("2026-02-01", 1),
+        ("2026-02-28", 1),
+        ("2026-03-01", 0),
+    ] {
+        let offers = fetch_current_bank_offers(&server.state.pool, today.parse().unwrap()).await;
+
+        assert_eq!(offers.unwrap().len(), expected_count, "{today}");
+    }
+}
+
+#[tokio::test]
+async fn hides_ended_and_future_offers() {
+    let server = TestServer::start().await;
     let offers = [
-        json!({ "id": "ended", "validTo": today - Days::new(1) }),
-        json!({ "id": "current", "validFrom": today, "validTo": today }),
-        json!({ "id": "future", "validFrom": today + Days::new(1) }),
+        json!({ "id": "ended", "validTo": "2020-12-31" }),
+        json!({ "id": "current" }),
+        json!({ "id": "future", "validFrom": "2100-01-01" }),
     ];
     server
         .import_content(json!({ "bankOffers": offers.map(create_bank_offer) }))
@@ -70,8 +89,9 @@ async fn the_daily_job_cannot_replace_a_manual_offer() {
         .import_content(json!({ "bankOffers": [create_bank_offer(json!({}))] }))
         .await;
     let offer = create_input(json!({ "ratePct": 1 })).validate().unwrap();
+    let mut connection = server.state.pool.acquire().await.unwrap();
 
-    save_bank_offer(&server.state.pool, &offer, RecordOrigin::DailyJob)
+    save_bank_offers(&mut connection, &[offer], RecordOrigin::DailyJob)
         .await
         .unwrap();
 
@@ -82,7 +102,7 @@ async fn the_daily_job_cannot_replace_a_manual_offer() {
 #[tokio::test]
 async fn returns_the_parameters_of_the_newest_year_that_has_begun() {
     let server = TestServer::start().await;
-    let years = [2022, 2023, get_moscow_today().year() + 1];
+    let years = [2022, 2023, 2100];
     let params = years.map(|year| create_scheme_params(json!({ "year": year })));
     server
         .import_content(json!({ "schemeParams": params }))

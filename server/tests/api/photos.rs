@@ -9,7 +9,7 @@ use crate::support::{TestResponse, TestServer};
 /// Stores `source` and requests its path followed by `path_suffix`.
 async fn fetch_stored_photo(source: Vec<u8>, path_suffix: &str) -> TestResponse {
     let server = TestServer::start().await;
-    let id = store_photo(&server.state.file_store, source.into())
+    let id = store_photo(&server.state.pool, &server.state.file_store, source.into())
         .await
         .unwrap();
     server

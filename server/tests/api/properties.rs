@@ -52,6 +52,11 @@ async fn ignores_empty_filters() {
 }
 
 #[tokio::test]
+async fn ignores_blank_filters() {
+    assert_listed_ids("/properties?region=%20&category=%20", &["a", "b", "c"]).await;
+}
+
+#[tokio::test]
 async fn ignores_the_case_of_a_region_code() {
     assert_listed_ids("/properties?region=ru-mow", &["c"]).await;
 }

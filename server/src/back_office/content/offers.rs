@@ -17,7 +17,7 @@ use crate::back_office::{
 use crate::calendar::get_moscow_today;
 use crate::error::{Error, Result};
 use crate::http::Path;
-use crate::offers::{BankOffer, OfferProgram, RecordOrigin, save_bank_offer};
+use crate::offers::{BankOffer, OfferProgram, RecordOrigin, save_bank_offers};
 use crate::records::generate_record_id;
 use crate::state::AppState;
 use crate::validation::{RecordId, Valid};
@@ -134,7 +134,8 @@ async fn submit_form(
             stored,
         });
     };
-    save_bank_offer(&state.pool, &offer, RecordOrigin::Manual).await?;
+    let mut connection = state.pool.acquire().await?;
+    save_bank_offers(&mut connection, &[offer], RecordOrigin::Manual).await?;
     Ok(redirect_with_flash(
         LIST_PATH,
         Flash::success("Предложение сохранено"),

@@ -31,7 +31,7 @@ pub fn create_routes() -> Routes {
 /// Stores the image in the body and returns the list item to add to the form.
 async fn upload_photo(State(state): State<AppState>, RawBody(image): RawBody) -> Result<Response> {
     render_page(&PhotoFragment {
-        photo_id: store_photo(&state.file_store, image).await?,
+        photo_id: store_photo(&state.pool, &state.file_store, image).await?,
     })
 }
 

@@ -7,7 +7,7 @@ use axum::routing::{get, post};
 use sqlx::PgPool;
 
 use super::{EditorPath, create_search_patterns};
-use crate::back_office::form::{Coordinates, parse_coordinates};
+use crate::back_office::form::parse_coordinates;
 use crate::back_office::{
     Flash, FormState, Layout, Routes, filters, redirect_with_flash, render_page,
     render_refused_form,
@@ -17,7 +17,7 @@ use crate::http::Path;
 use crate::records::generate_record_id;
 use crate::regions::{Region, save_region};
 use crate::state::AppState;
-use crate::validation::{RecordId, Valid};
+use crate::validation::{Coordinates, RecordId, Valid};
 
 const LIST_PATH: &str = "/back-office/regions";
 

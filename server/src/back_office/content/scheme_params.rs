@@ -70,7 +70,7 @@ pub fn create_routes() -> Routes {
 
 async fn list_params(State(state): State<AppState>, layout: Layout) -> Result<Response> {
     let rows = fetch_all_params(&state.pool).await?;
-    let current_year = fetch_current_scheme_params(&state.pool)
+    let current_year = fetch_current_scheme_params(&state.pool, get_moscow_today())
         .await?
         .map(|params| params.year);
     render_page(&ListPage {

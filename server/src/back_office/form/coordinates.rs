@@ -1,28 +1,15 @@
 //! Coordinates as people paste them from maps and reference pages.
 
-use std::fmt;
 use std::ops::RangeInclusive;
 
 use crate::imports::numbers::parse_decimal;
-use crate::validation::{LATITUDE_RANGE, LONGITUDE_RANGE, is_dash};
+use crate::validation::{Coordinates, is_dash};
 
 const FORMAT_MESSAGE: &str = "Введите широту и долготу, например 55.7558, 37.6173";
 const SWAPPED_MESSAGE: &str = "Похоже, числа перепутаны: сначала идёт широта, затем долгота";
 const RUSSIAN_LATITUDES: RangeInclusive<f64> = 41.0..=82.0;
 /// The letters of N, E, «с. ш.» and «в. д.». A western longitude is written with a minus sign.
 const HEMISPHERE_LETTERS: &str = "neсшвд";
-
-#[derive(Clone, Copy, Debug, Default, PartialEq)]
-pub struct Coordinates {
-    pub lat: f64,
-    pub lon: f64,
-}
-
-impl fmt::Display for Coordinates {
-    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
-        write!(formatter, "{}, {}", self.lat, self.lon)
-    }
-}
 
 /// Parses a latitude and a longitude in decimal degrees or in degrees, minutes and seconds.
 pub fn parse_coordinates(text: &str) -> Result<Coordinates, &'static str> {
@@ -37,9 +24,8 @@ pub fn parse_coordinates(text: &str) -> Result<Coordinates, &'static str> {
     if !RUSSIAN_LATITUDES.contains(&lat) && RUSSIAN_LATITUDES.contains(&lon) {
         return Err(SWAPPED_MESSAGE);
     }
-    let is_in_range = LATITUDE_RANGE.contains(&lat) && LONGITUDE_RANGE.contains(&lon);
-    is_in_range
-        .then_some(Coordinates { lat, lon })
+    Some(Coordinates { lat, lon })
+        .filter(Coordinates::is_in_range)
         .ok_or(FORMAT_MESSAGE)
 }
 

@@ -14,7 +14,7 @@ use crate::error::{Error, Result};
 use crate::http::RawBody;
 use crate::validation::{FieldErrorCode, FieldErrors, Valid, Validate};
 
-pub use coordinates::{Coordinates, parse_coordinates};
+pub use coordinates::parse_coordinates;
 pub use messages::{FieldMessage, describe_cell_error, describe_error_code};
 
 #[derive(Default)]

@@ -6,7 +6,7 @@ use serde::de::DeserializeOwned;
 use serde_json::json;
 
 use crate::imports::CellError;
-use crate::imports::numbers::parse_decimal;
+use crate::imports::numbers::{parse_decimal, remove_unit};
 
 pub use crate::imports::dates::parse_date;
 pub use crate::imports::numbers::{parse_month_count, parse_rubles};
@@ -56,16 +56,6 @@ pub fn list_options<T: Copy + Serialize>(
 
 pub fn format_numeric_date(date: NaiveDate) -> String {
     date.format("%d.%m.%Y").to_string()
-}
-
-/// Removes all white space and one of `units` from the end.
-fn remove_unit(text: &str, units: &[&str]) -> String {
-    let text: String = text.split_whitespace().collect();
-    units
-        .iter()
-        .find_map(|unit| text.strip_suffix(unit))
-        .unwrap_or(&text)
-        .to_owned()
 }
 
 #[cfg(test)]

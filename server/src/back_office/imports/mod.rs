@@ -8,10 +8,11 @@ mod uploads;
 
 use axum::extract::DefaultBodyLimit;
 use axum::routing::{get, post};
-pub use uploads::{delete_uploads_before, run_cleanup_worker};
 
 use super::Routes;
 use crate::imports::{ImportKind, MAX_FILE_BYTES};
+
+pub use uploads::delete_expired_uploads;
 
 const OVERVIEW_PATH: &str = "/back-office/imports";
 /// Leaves room for the other form fields and the multipart framing.

@@ -3,6 +3,7 @@
 use askama::Template;
 use axum::extract::State;
 use axum::response::Response;
+use chrono::Utc;
 
 use super::{KindQuery, get_overview_url};
 use crate::back_office::form::describe_cell_error;
@@ -60,17 +61,19 @@ pub async fn run_daily_refresh(
         .offers_source_url
         .as_ref()
         .ok_or(Error::NotFound)?;
-    let flash =
-        match daily_refresh::run_refresh(&state.pool, source_url, Trigger::Specialist).await? {
-            RefreshOutcome::Succeeded | RefreshOutcome::NotDue => {
-                Flash::success("Обновление выполнено")
-            }
-            RefreshOutcome::Failed => {
-                Flash::error("Обновить не удалось. Приложение показывает прежние данные.")
-            }
-            RefreshOutcome::AlreadyRunning => {
-                Flash::error("Обновление уже идёт. Откройте страницу через минуту.")
-            }
-        };
+    let outcome =
+        daily_refresh::run_refresh(&state.pool, source_url, Trigger::Specialist, Utc::now())
+            .await?;
+    let flash = match outcome {
+        RefreshOutcome::Succeeded | RefreshOutcome::NotDue => {
+            Flash::success("Обновление выполнено")
+        }
+        RefreshOutcome::Failed => {
+            Flash::error("Обновить не удалось. Приложение показывает прежние данные.")
+        }
+        RefreshOutcome::AlreadyRunning => {
+            Flash::error("Обновление уже идёт. Откройте страницу через минуту.")
+        }
+    };
     Ok(redirect_with_flash(&get_overview_url(kind), flash))
 }

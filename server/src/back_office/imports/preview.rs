@@ -12,7 +12,7 @@ use uuid::Uuid;
 
 use super::messages::{describe_applied_report, describe_rejection, describe_skip_reason};
 use super::overview::OverviewPage;
-use super::uploads::{discard_upload, load_upload, store_upload};
+use super::uploads::{discard_upload, fetch_upload, store_upload};
 use super::{KindQuery, MAX_BODY_BYTES, get_overview_url};
 use crate::back_office::{
     Flash, FormState, Layout, filters, redirect_with_flash, render_page, render_refused_form,
@@ -148,7 +148,7 @@ pub async fn apply_upload(
     form: FormState,
 ) -> Result<Response> {
     let overview_url = get_overview_url(kind);
-    let Some(bytes) = load_upload(&state.file_store, upload_id).await? else {
+    let Some(bytes) = fetch_upload(&state.file_store, upload_id).await? else {
         let message = "Этот импорт уже применён, отменён или устарел. Чтобы проверить данные, загрузите файл ещё раз.";
         return Ok(redirect_with_flash(&overview_url, Flash::error(message)));
     };

@@ -1,30 +1,15 @@
 //! File expiry, and the worker that deletes queued objects from the file store.
 
-use std::time::Duration;
-
 use chrono::{DateTime, TimeDelta, Utc};
-use object_store::ObjectStoreExt;
 use sqlx::PgPool;
-use tokio::time::sleep;
 
 use super::get_object_path;
-use crate::files::FileStore;
+use crate::files::{FileStore, delete_object};
 use crate::state::AppState;
 use crate::task_queue::{TaskOutcome, poll_queue};
 
-const EXPIRY_INTERVAL: Duration = Duration::from_secs(60 * 60);
-
 pub fn get_expiry_time(ended_at: DateTime<Utc>, file_retention_days: u16) -> DateTime<Utc> {
     ended_at + TimeDelta::days(file_retention_days.into())
-}
-
-pub async fn run_expiry_worker(state: AppState) {
-    loop {
-        if let Err(error) = expire_files(&state.pool, state.settings.file_retention_days).await {
-            tracing::warn!(%error, "cannot expire attachment files");
-        }
-        sleep(EXPIRY_INTERVAL).await;
-    }
 }
 
 /// Queues for deletion the files of requests that ended more than `file_retention_days` ago, and
@@ -71,8 +56,8 @@ pub async fn delete_next_file(pool: &PgPool, file_store: &FileStore) -> sqlx::Re
         return Ok(TaskOutcome::NoTaskDue);
     };
 
-    match file_store.delete(&get_object_path(file_id)).await {
-        Ok(()) | Err(object_store::Error::NotFound { .. }) => {
+    match delete_object(file_store, &get_object_path(file_id)).await {
+        Ok(()) => {
             sqlx::query!(
                 "DELETE FROM attachment_file_deletions WHERE file_id = $1",
                 file_id

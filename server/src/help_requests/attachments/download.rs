@@ -3,20 +3,20 @@
 use axum::body::Body;
 use axum::http::header;
 use axum::response::{IntoResponse, Response};
-use object_store::ObjectStoreExt;
 use percent_encoding::{NON_ALPHANUMERIC, utf8_percent_encode};
 use uuid::Uuid;
 
 use super::file_type::ensure_extension;
 use super::get_object_path;
 use crate::error::{Error, Result};
+use crate::files::fetch_object;
 use crate::help_requests::Actor;
 use crate::state::AppState;
 
 /// Replaces the back office's policy, which blocks the styles of the browser's image viewer.
 const CONTENT_SECURITY_POLICY: &str = "script-src 'none'; frame-ancestors 'none'";
 
-/// Responds with the file. Another device's file and an expired one are [`Error::NotFound`].
+/// Responds with the file. Another device's file and a deleted one are [`Error::NotFound`].
 pub async fn serve_attachment(
     state: &AppState,
     actor: Actor,
@@ -36,10 +36,9 @@ pub async fn serve_attachment(
     .await?
     .ok_or(Error::NotFound)?;
 
-    let object = state
-        .file_store
-        .get(&get_object_path(attachment.file_id))
-        .await?;
+    let object = fetch_object(&state.file_store, &get_object_path(attachment.file_id))
+        .await?
+        .ok_or(Error::NotFound)?;
     let file_name = attachment
         .file_name
         .unwrap_or_else(|| attachment_id.to_string());

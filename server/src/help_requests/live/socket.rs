@@ -8,6 +8,7 @@ use axum::extract::ws::{CloseCode, CloseFrame, Message, WebSocket, WebSocketUpgr
 use axum::response::Response;
 use serde::{Deserialize, Serialize};
 use serde_json::json;
+use tokio::sync::OwnedSemaphorePermit;
 use tokio::time::{Instant, interval_at, timeout};
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
@@ -57,11 +58,12 @@ async fn open_live_socket(
         .max_write_buffer_size(MAX_MESSAGE_BYTES)
         .max_frame_size(MAX_MESSAGE_BYTES)
         .max_message_size(MAX_MESSAGE_BYTES);
+    let permit = state.capacity.reserve_socket()?;
     let tasks = state.tasks.clone();
-    Ok(upgrade.on_upgrade(move |socket| tasks.track_future(serve_socket(state, socket))))
+    Ok(upgrade.on_upgrade(move |socket| tasks.track_future(serve_socket(state, socket, permit))))
 }
 
-async fn serve_socket(state: AppState, mut socket: WebSocket) {
+async fn serve_socket(state: AppState, mut socket: WebSocket, _permit: OwnedSemaphorePermit) {
     let code = tokio::select! {
         code = send_events(&state.subscriptions, &mut socket) => code,
         () = state.shutdown.cancelled() => close_code::AWAY,

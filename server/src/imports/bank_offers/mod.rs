@@ -1,16 +1,15 @@
 //! Bank offers from a spreadsheet.
 
-mod queries;
 mod rows;
 mod sync;
 
 use chrono::NaiveDate;
-pub use queries::{fetch_offers, save_offers};
-pub use rows::{COLUMNS, parse_offers};
-pub use sync::{import_offers, report_offer};
 
 use super::text::to_match_key;
 use crate::offers::{BankOffer, OfferProgram};
+
+pub use rows::{COLUMNS, parse_offers};
+pub use sync::{import_offers, report_offer};
 
 /// Identifies an offer across sources that do not share IDs.
 #[derive(Clone, PartialEq, Eq, Hash)]

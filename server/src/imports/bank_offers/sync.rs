@@ -5,11 +5,15 @@ use std::collections::{BTreeSet, HashMap};
 use chrono::{Days, NaiveDate};
 use sqlx::PgConnection;
 
+use super::OfferKey;
 use super::rows::OfferRow;
-use super::{OfferKey, fetch_offers, save_offers};
+use crate::error::Result;
 use crate::imports::table::Table;
 use crate::imports::{Mode, Outcome, Report, SkipReason, Subject};
-use crate::offers::{BankOffer, OfferProgram, RecordOrigin};
+use crate::offers::{
+    BankOffer, OfferProgram, RecordOrigin, fetch_all_bank_offers, save_bank_offers,
+};
+use crate::validation::{Valid, Validate};
 
 /// The start dates in the file by bank key and program.
 type StartDates = HashMap<(String, OfferProgram), BTreeSet<NaiveDate>>;
@@ -18,9 +22,9 @@ pub async fn import_offers(
     connection: &mut PgConnection,
     table: Table<OfferRow>,
     mode: Mode,
-) -> sqlx::Result<Report> {
+) -> Result<Report> {
     let mut unmatched_offers: HashMap<OfferKey, Vec<BankOffer>> = HashMap::new();
-    for offer in fetch_offers(connection, None).await? {
+    for offer in fetch_all_bank_offers(connection, None).await? {
         unmatched_offers
             .entry(OfferKey::from(&offer))
             .or_default()
@@ -47,7 +51,7 @@ pub async fn import_offers(
         if let Some(stored) = &stored {
             offer.id.clone_from(&stored.id);
         }
-        changed_offers.extend(report_offer(&mut report, offer, stored.as_ref()));
+        changed_offers.extend(report_offer(&mut report, offer, stored.as_ref())?);
         start_dates
             .entry((key.bank_key, key.program))
             .or_default()
@@ -58,11 +62,11 @@ pub async fn import_offers(
             valid_to: next_start.pred_opt(),
             ..stored.clone()
         };
-        changed_offers.extend(report_offer(&mut report, offer, Some(&stored)));
+        changed_offers.extend(report_offer(&mut report, offer, Some(&stored))?);
     }
 
     if mode == Mode::Apply {
-        save_offers(connection, &changed_offers, RecordOrigin::Manual).await?;
+        save_bank_offers(connection, &changed_offers, RecordOrigin::Manual).await?;
     }
     report.ignored_columns = table.ignored_columns;
     Ok(report)
@@ -73,7 +77,7 @@ pub fn report_offer(
     report: &mut Report,
     offer: BankOffer,
     stored: Option<&BankOffer>,
-) -> Option<BankOffer> {
+) -> Result<Option<Valid<BankOffer>>> {
     let outcome = match stored {
         None => Outcome::Added,
         Some(stored) if *stored == offer => Outcome::Unchanged,
@@ -87,7 +91,7 @@ pub fn report_offer(
             previous_offer,
         },
     );
-    (outcome != Outcome::Unchanged).then_some(offer)
+    Ok((outcome != Outcome::Unchanged).then_some(offer.validate()?))
 }
 
 fn remove_closest_tier(tiers: &mut Vec<BankOffer>, offer: &BankOffer) -> Option<BankOffer> {

@@ -2,7 +2,6 @@
 
 use std::collections::HashMap;
 use std::hash::Hash;
-use std::path::Path;
 
 use anyhow::{Context, anyhow, bail};
 use serde::Deserialize;
@@ -18,7 +17,6 @@ use crate::offers::{BankOffer, SchemeParams};
 use crate::regions::Region;
 use crate::validation::{Valid, Validate};
 
-const MAX_FILE_BYTES: u64 = 100 * 1024 * 1024;
 const PHOTOS_FIELD: &str = "photos";
 const IMAGE_FIELD: &str = "imageUrl";
 const KEY_FIELDS: [&str; 4] = ["id", "code", "year", "number"];
@@ -55,14 +53,6 @@ pub struct Section<T> {
 }
 
 impl RawDocument {
-    pub async fn read(file: &Path) -> anyhow::Result<Self> {
-        let byte_count = tokio::fs::metadata(file).await?.len();
-        if byte_count > MAX_FILE_BYTES {
-            bail!("the file has {byte_count} bytes; the limit is {MAX_FILE_BYTES}");
-        }
-        parse_json(&tokio::fs::read_to_string(file).await?)
-    }
-
     pub fn list_photo_paths(&self) -> impl Iterator<Item = &str> {
         let photos = self
             .properties
@@ -102,7 +92,8 @@ impl RawDocument {
     }
 }
 
-pub fn parse_json<T: DeserializeOwned>(text: &str) -> anyhow::Result<T> {
+pub fn parse_json<T: DeserializeOwned>(json: &[u8]) -> anyhow::Result<T> {
+    let text = str::from_utf8(json)?;
     // Windows editors start UTF-8 files with a byte-order mark.
     let mut deserializer = serde_json::Deserializer::from_str(text.trim_start_matches('\u{FEFF}'));
     let document = serde_path_to_error::deserialize(&mut deserializer)?;

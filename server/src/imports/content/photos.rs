@@ -1,14 +1,16 @@
 //! The photo files that a content file refers to.
 
 use std::collections::{HashMap, HashSet};
-use std::path::{Path, PathBuf};
+use std::path::Path;
 
 use anyhow::{anyhow, bail};
 use futures_util::{StreamExt, stream};
+use sqlx::PgPool;
 
 use super::document::RawDocument;
 use crate::error::Error;
 use crate::files::{self, FileStore};
+use crate::imports::Mode;
 
 const CONCURRENT_PHOTO_COUNT: usize = 4;
 
@@ -25,30 +27,34 @@ impl PhotoIds {
     }
 }
 
-/// Stores the photos of `document`, or only checks them if `file_store` is `None`.
+/// Stores the photos of `document`, or only checks them in `Mode::Preview`.
 pub async fn import_photos(
+    pool: &PgPool,
+    file_store: &FileStore,
     document: &RawDocument,
-    document_file: &Path,
-    file_store: Option<&FileStore>,
+    directory: &Path,
+    mode: Mode,
 ) -> PhotoIds {
-    let directory = document_file.parent().unwrap_or(document_file);
     let paths: HashSet<&str> = document.list_photo_paths().collect();
     let results = stream::iter(paths)
         .map(async |path| {
-            (
-                path.to_owned(),
-                import_photo(directory.join(path), file_store).await,
-            )
+            let result = import_photo(pool, file_store, &directory.join(path), mode).await;
+            (path.to_owned(), result)
         })
         .buffer_unordered(CONCURRENT_PHOTO_COUNT);
     PhotoIds(results.collect().await)
 }
 
-async fn import_photo(file: PathBuf, file_store: Option<&FileStore>) -> anyhow::Result<String> {
+async fn import_photo(
+    pool: &PgPool,
+    file_store: &FileStore,
+    file: &Path,
+    mode: Mode,
+) -> anyhow::Result<String> {
     let source = tokio::fs::read(file).await?.into();
-    let result = match file_store {
-        Some(file_store) => files::store_photo(file_store, source).await,
-        None => files::check_photo(source).await,
+    let result = match mode {
+        Mode::Apply => files::store_photo(pool, file_store, source).await,
+        Mode::Preview => files::check_photo(source).await,
     };
     result.map_err(|error| match error {
         Error::PayloadTooLarge => anyhow!("the image exceeds the size or pixel limit"),

@@ -4,17 +4,18 @@ mod last_run;
 mod source;
 mod sync;
 
-use chrono::Utc;
-pub use last_run::{LastRun, fetch_last_run};
+use chrono::{DateTime, Utc};
 use sqlx::PgPool;
 use tokio_cron_scheduler::{Job, JobScheduler};
 use url::Url;
 
 use super::Report;
-use crate::calendar::{get_moscow_today, to_moscow_date};
+use crate::calendar::to_moscow_date;
 use crate::error::Result;
 use crate::mail::{self, Mail};
 use crate::state::AppState;
+
+pub use last_run::{LastRun, fetch_last_run};
 
 /// Five minutes past every hour. The first check of a Moscow day runs the refresh; the later ones
 /// make up for it if the database was unavailable.
@@ -63,7 +64,7 @@ pub async fn start_scheduler(state: &AppState) -> anyhow::Result<()> {
 fn spawn_refresh(state: &AppState, source_url: &Url) {
     let (pool, source_url) = (state.pool.clone(), source_url.clone());
     state.spawn_until_shutdown(async move {
-        if let Err(error) = run_refresh(&pool, &source_url, Trigger::Schedule).await {
+        if let Err(error) = run_refresh(&pool, &source_url, Trigger::Schedule, Utc::now()).await {
             tracing::error!(%error, "cannot run the daily refresh");
         }
     });
@@ -74,6 +75,7 @@ pub async fn run_refresh(
     pool: &PgPool,
     source_url: &Url,
     trigger: Trigger,
+    now: DateTime<Utc>,
 ) -> Result<RefreshOutcome> {
     let mut transaction = pool.begin().await?;
     let has_lock = sqlx::query_scalar!(
@@ -86,13 +88,12 @@ pub async fn run_refresh(
     }
     let last_run = fetch_last_run(&mut *transaction).await?;
     let has_run_today =
-        last_run.is_some_and(|run| to_moscow_date(run.started_at) == get_moscow_today());
+        last_run.is_some_and(|run| to_moscow_date(run.started_at) == to_moscow_date(now));
     if trigger == Trigger::Schedule && has_run_today {
         transaction.rollback().await?;
         return Ok(RefreshOutcome::NotDue);
     }
 
-    let started_at = Utc::now();
     let (report, failure) = match source::download_source(source_url).await {
         Ok(source) => (sync::save_source(&mut transaction, source).await?, None),
         Err(error) => {
@@ -102,7 +103,7 @@ pub async fn run_refresh(
             (Report::default(), Some(failure))
         }
     };
-    last_run::save_last_run(&mut *transaction, started_at, &report, failure.as_deref()).await?;
+    last_run::save_last_run(&mut *transaction, now, &report, failure.as_deref()).await?;
     transaction.commit().await?;
     Ok(failure.map_or(RefreshOutcome::Succeeded, |_| RefreshOutcome::Failed))
 }

@@ -88,7 +88,7 @@ pub async fn download_source(url: &Url) -> Result<Source, SourceError> {
 }
 
 fn parse_source(body: &[u8]) -> anyhow::Result<Source> {
-    let raw_source: RawSource = parse_json(str::from_utf8(body)?)?;
+    let raw_source: RawSource = parse_json(body)?;
     Ok(Source {
         bank_offers: parse_bank_offers(raw_source.bank_offers)?.records,
         scheme_params: parse_scheme_params(raw_source.scheme_params)?.records,

@@ -6,10 +6,10 @@ use sqlx::PgConnection;
 
 use super::source::Source;
 use crate::error::Result;
-use crate::imports::bank_offers::{OfferKey, fetch_offers, report_offer, save_offers};
+use crate::imports::bank_offers::{OfferKey, report_offer};
 use crate::imports::{Outcome, Report, SkipReason, Subject};
 use crate::offers::RecordOrigin::{DailyJob, Manual};
-use crate::offers::{BankOffer, save_scheme_params};
+use crate::offers::{BankOffer, fetch_all_bank_offers, save_bank_offers, save_scheme_params};
 use crate::records::SaveOutcome;
 use crate::validation::Valid;
 
@@ -33,16 +33,17 @@ async fn replace_offers(
     offers: Vec<Valid<BankOffer>>,
 ) -> Result<Report> {
     let (manual_keys, manual_ids): (HashSet<OfferKey>, HashSet<String>) =
-        fetch_offers(connection, Some(Manual))
+        fetch_all_bank_offers(connection, Some(Manual))
             .await?
             .into_iter()
             .map(|offer| (OfferKey::from(&offer), offer.id))
             .unzip();
-    let mut own_offers: HashMap<String, BankOffer> = fetch_offers(connection, Some(DailyJob))
-        .await?
-        .into_iter()
-        .map(|offer| (offer.id.clone(), offer))
-        .collect();
+    let mut own_offers: HashMap<String, BankOffer> =
+        fetch_all_bank_offers(connection, Some(DailyJob))
+            .await?
+            .into_iter()
+            .map(|offer| (offer.id.clone(), offer))
+            .collect();
 
     let mut report = Report::default();
     let mut changed_offers = Vec::new();
@@ -51,10 +52,10 @@ async fn replace_offers(
             report.add_skipped(SkipReason::OwnedBySpecialist, offer.into());
         } else {
             let stored = own_offers.remove(&offer.id);
-            changed_offers.extend(report_offer(&mut report, offer, stored.as_ref()));
+            changed_offers.extend(report_offer(&mut report, offer, stored.as_ref())?);
         }
     }
-    save_offers(connection, &changed_offers, DailyJob).await?;
+    save_bank_offers(connection, &changed_offers, DailyJob).await?;
 
     let withdrawn_ids: Vec<String> = own_offers.keys().cloned().collect();
     sqlx::query!(

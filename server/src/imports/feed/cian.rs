@@ -3,8 +3,8 @@
 use serde::Deserialize;
 
 use super::listing::{
-    Completion, ComplexDetails, Coordinates, Layout, ListedFlat, Listing, Text, check_currency,
-    parse_area, parse_price,
+    Completion, ComplexDetails, Layout, ListedFlat, Listing, Text, check_currency, parse_area,
+    parse_coordinates, parse_price,
 };
 use crate::imports::SkipReason;
 
@@ -74,7 +74,7 @@ impl Object<'_> {
                 name: self.complex.name.as_str(),
                 developer_name: "",
                 address_parts: ["", "", self.address.as_str()],
-                coordinates: Coordinates::parse(&self.coordinates.lat, &self.coordinates.lng),
+                coordinates: parse_coordinates(&self.coordinates.lat, &self.coordinates.lng),
             },
             flat: self.to_flat(),
         }

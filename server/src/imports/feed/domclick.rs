@@ -3,7 +3,7 @@
 use serde::Deserialize;
 
 use super::listing::{
-    Completion, ComplexDetails, Coordinates, Layout, ListedFlat, Listing, Text, parse_area,
+    Completion, ComplexDetails, Layout, ListedFlat, Listing, Text, parse_area, parse_coordinates,
     parse_price,
 };
 use crate::imports::SkipReason;
@@ -71,7 +71,7 @@ impl Complex<'_> {
             name: self.name.as_str(),
             developer_name: self.developer.name.as_str(),
             address_parts: ["", "", self.address.as_str()],
-            coordinates: Coordinates::parse(&self.latitude, &self.longitude),
+            coordinates: parse_coordinates(&self.latitude, &self.longitude),
         };
         self.buildings.building.iter().flat_map(move |building| {
             let completion = Completion::parse(&building.built_year, &building.ready_quarter);

@@ -2,11 +2,12 @@
 
 use std::collections::{BTreeMap, HashMap};
 
-use super::listing::{Completion, ComplexDetails, Coordinates, Layout, ListedFlat, Listing};
+use super::listing::{Completion, ComplexDetails, Layout, ListedFlat, Listing};
 use super::xml::{FeedDocument, FeedFormat};
 use super::{cian, domclick, yandex};
 use crate::imports::text::{decode_text, normalize_line, to_match_key};
 use crate::imports::{Rejection, SkipReason};
+use crate::validation::Coordinates;
 
 pub const MAX_COMPLEX_COUNT: usize = 20_000;
 

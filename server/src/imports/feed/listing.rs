@@ -7,9 +7,10 @@ use serde::Deserialize;
 
 use crate::imports::SkipReason;
 use crate::imports::numbers::{parse_decimal, parse_rubles};
+use crate::validation::{Coordinates, MAX_AMOUNT_RUB};
 
 /// A price outside this range is a placeholder or a price per square meter.
-const PRICE_RUB: std::ops::RangeInclusive<i64> = 500_000..=10_000_000_000;
+const PRICE_RUB: std::ops::RangeInclusive<i64> = 500_000..=MAX_AMOUNT_RUB;
 const AREA_M2: std::ops::RangeInclusive<f64> = 5.0..=2000.0;
 const RUBLE_CODES: [&str; 3] = ["rub", "rur", "руб"];
 
@@ -57,20 +58,12 @@ pub struct ComplexDetails<'a> {
     pub coordinates: Option<Coordinates>,
 }
 
-#[derive(Clone, Copy, Debug, PartialEq)]
-pub struct Coordinates {
-    pub lat: f64,
-    pub lon: f64,
-}
-
-impl Coordinates {
-    /// Feeds write 0 for an unknown coordinate.
-    pub fn parse(lat: &Text<'_>, lon: &Text<'_>) -> Option<Self> {
-        let lat = parse_decimal(lat.as_str()).ok()?;
-        let lon = parse_decimal(lon.as_str()).ok()?;
-        let is_valid = lat != 0.0 && lon != 0.0 && lat.abs() <= 90.0 && lon.abs() <= 180.0;
-        is_valid.then_some(Self { lat, lon })
-    }
+/// Feeds write 0 for an unknown coordinate.
+pub fn parse_coordinates(lat: &Text<'_>, lon: &Text<'_>) -> Option<Coordinates> {
+    let lat = parse_decimal(lat.as_str()).ok()?;
+    let lon = parse_decimal(lon.as_str()).ok()?;
+    let coordinates = Coordinates { lat, lon };
+    (lat != 0.0 && lon != 0.0 && coordinates.is_in_range()).then_some(coordinates)
 }
 
 #[derive(Clone, Copy, Debug, PartialEq)]

@@ -2,8 +2,8 @@ use proptest::prelude::*;
 use proptest::test_runner::RngSeed;
 
 use super::grouping::Feed;
-use super::listing::Coordinates;
 use crate::imports::{MAX_ROW_COUNT, Rejection, SkipReason};
+use crate::validation::Coordinates;
 
 const YANDEX: &str = include_str!("../../../tests/fixtures/imports/yandex.xml");
 const CIAN: &str = include_str!("../../../tests/fixtures/imports/cian.xml");

@@ -3,8 +3,8 @@
 use serde::Deserialize;
 
 use super::listing::{
-    Completion, ComplexDetails, Coordinates, Layout, ListedFlat, Listing, Text, check_currency,
-    parse_area, parse_price,
+    Completion, ComplexDetails, Layout, ListedFlat, Listing, Text, check_currency, parse_area,
+    parse_coordinates, parse_price,
 };
 use crate::imports::SkipReason;
 use crate::imports::text::to_match_key;
@@ -78,7 +78,7 @@ impl Offer<'_> {
                 },
                 address_parts: [&location.region, &location.locality_name, &location.address]
                     .map(Text::as_str),
-                coordinates: Coordinates::parse(&location.latitude, &location.longitude),
+                coordinates: parse_coordinates(&location.latitude, &location.longitude),
             },
             flat: self.to_flat(),
         }

@@ -9,9 +9,8 @@ use crate::error::Result;
 use crate::imports::table::Table;
 use crate::imports::{Mode, Outcome, Report, SkipReason, Subject};
 use crate::lookups::{LookupInput, LookupKind, LookupState, save_lookups};
+use crate::records::BATCH_SIZE;
 use crate::validation::{Valid, Validate};
-
-const BATCH_SIZE: usize = 10_000;
 
 struct StoredLookup {
     match_key: String,

@@ -1,6 +1,6 @@
 use chrono::{TimeDelta, Utc};
 use futures_util::StreamExt;
-use military_mortgage_server::back_office::imports::delete_uploads_before;
+use military_mortgage_server::back_office::imports::delete_expired_uploads;
 use military_mortgage_server::imports::daily_refresh::fetch_last_run;
 use reqwest::multipart::{Form, Part};
 
@@ -129,13 +129,13 @@ async fn refused_feed_keeps_the_typed_name() {
 }
 
 #[tokio::test]
-async fn cleanup_deletes_only_uploads_older_than_the_cutoff() {
+async fn cleanup_deletes_only_uploads_older_than_a_day() {
     let server = TestServer::start().await;
     upload_file(&*server.sign_in_specialist().await, "lookups", LOOKUPS).await;
 
-    for (offset_hours, expected_count) in [(-1, 1), (1, 0)] {
-        let cutoff = Utc::now() + TimeDelta::hours(offset_hours);
-        delete_uploads_before(&server.state.file_store, cutoff)
+    for (offset_hours, expected_count) in [(23, 1), (25, 0)] {
+        let now = Utc::now() + TimeDelta::hours(offset_hours);
+        delete_expired_uploads(&server.state.file_store, now)
             .await
             .unwrap();
 

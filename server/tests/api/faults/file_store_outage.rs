@@ -54,3 +54,17 @@ async fn failed_upload_succeeds_with_the_same_id_after_the_outage() {
 
     assert_eq!(request.download_file(id).await.body, PDF_CONTENT);
 }
+
+#[tokio::test]
+async fn file_that_the_store_has_lost_is_not_reported_as_an_outage() {
+    let server = TestServer::start().await;
+    let request = server.submit_request().await;
+    let id = request.send_file().await;
+
+    std::fs::remove_dir_all(server.get_attachment_store().0).unwrap();
+
+    request
+        .download_file(id)
+        .await
+        .assert_problem(404, "not_found");
+}

@@ -158,10 +158,11 @@ async fn stalled_smtp_session_times_out_and_is_rescheduled() {
     let server = TestServer::start().await;
     server.submit_request().await;
     let proxy = TcpProxy::start(TestSmtpServer::start().await.address, ProxyMode::Stall).await;
-    let mut settings = server.state.settings.clone();
-    settings.mail.smtp_url = Some(format!("smtp://{}", proxy.address));
-    settings.mail.mail_from = "server@association.example".parse().ok();
-    settings.mail.mail_to = vec!["lawyers@association.example".parse().unwrap()];
+    let mut settings = server.state.settings.mail.clone();
+    settings.smtp_url = Some(format!("smtp://{}", proxy.address));
+    settings.mail_from = "server@association.example".parse().ok();
+    settings.mail_to = vec!["lawyers@association.example".parse().unwrap()];
+    settings.public_url = "https://association.example".parse().ok();
     let mailer = Mailer::from_settings(&settings).unwrap().unwrap();
     let mailer = mailer.with_send_timeout(Duration::from_millis(50));
 

@@ -1,4 +1,5 @@
 mod attachments;
+mod capacity;
 mod create;
 mod file_cleanup;
 mod list;

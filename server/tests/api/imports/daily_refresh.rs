@@ -4,6 +4,7 @@ use std::sync::{Arc, Mutex};
 use axum::Router;
 use axum::extract::State;
 use axum::http::StatusCode;
+use chrono::{DateTime, Utc};
 use military_mortgage_server::imports::daily_refresh::{
     LastRun, RefreshOutcome, Trigger, fetch_last_run, run_refresh,
 };
@@ -61,12 +62,24 @@ fn create_offer(id: &str, rate_pct: f64) -> Value {
     create_bank_offer(json!({"id": id, "bankName": format!("Банк {id}"), "ratePct": rate_pct}))
 }
 
+/// Runs the refresh at 00:05 on 1 March 2020 in Moscow.
 async fn trigger_refresh(
     server: &TestServer,
     source: &TestSource,
     trigger: Trigger,
 ) -> RefreshOutcome {
-    run_refresh(&server.state.pool, &source.url, trigger)
+    let now = "2020-03-01T00:05:00+03:00".parse().unwrap();
+    run_refresh(&server.state.pool, &source.url, trigger, now)
+        .await
+        .unwrap()
+}
+
+async fn check_schedule(
+    server: &TestServer,
+    source: &TestSource,
+    now: DateTime<Utc>,
+) -> RefreshOutcome {
+    run_refresh(&server.state.pool, &source.url, Trigger::Schedule, now)
         .await
         .unwrap()
 }
@@ -204,6 +217,20 @@ async fn failed_run_keeps_the_time_of_the_last_success() {
 }
 
 #[tokio::test]
+async fn is_due_again_at_midnight_in_moscow() {
+    let (server, source) = start_refreshed_server().await;
+
+    for (now, expected_outcome) in [
+        ("2020-03-01T23:59:59+03:00", RefreshOutcome::NotDue),
+        ("2020-03-02T00:00:00+03:00", RefreshOutcome::Succeeded),
+    ] {
+        let outcome = check_schedule(&server, &source, now.parse().unwrap()).await;
+
+        assert_eq!(outcome, expected_outcome);
+    }
+}
+
+#[tokio::test]
 async fn two_instances_run_it_once() {
     let source = TestSource::start().await;
     let response_guard = source.response_lock.lock().await;
@@ -213,10 +240,9 @@ async fn two_instances_run_it_once() {
 
     let outcome_during_run = trigger_refresh(&second, &source, Trigger::Schedule).await;
     drop(response_guard);
-    wait_until(async || {
-        trigger_refresh(&second, &source, Trigger::Schedule).await == RefreshOutcome::NotDue
-    })
-    .await;
+    wait_until(async || get_last_run(&first).await.is_some()).await;
+    let started_at = get_last_run(&first).await.unwrap().started_at;
+    check_schedule(&second, &source, started_at).await;
 
     assert_eq!(outcome_during_run, RefreshOutcome::AlreadyRunning);
     assert_eq!(source.get_request_count(), 1);
@@ -225,10 +251,6 @@ async fn two_instances_run_it_once() {
 #[tokio::test]
 async fn instance_makes_up_for_a_missed_run_at_start() {
     let (server, source) = start_refreshed_server().await;
-    sqlx::query("UPDATE daily_refresh_run SET started_at = started_at - interval '1 day'")
-        .execute(&server.state.pool)
-        .await
-        .unwrap();
     source.set_response(
         StatusCode::OK,
         json!({"bankOffers": [create_offer("a", 17.5)]}),

@@ -1,9 +1,9 @@
 use std::fs::File;
-use std::process::Stdio;
+use std::process::{ExitStatus, Stdio};
 
 use tempfile::TempDir;
 use tokio::io::{AsyncBufReadExt, BufReader};
-use tokio::process::Child;
+use tokio::process::{Child, Command};
 
 use super::{TestDatabase, create_command};
 
@@ -52,6 +52,17 @@ impl ServerProcess {
     /// Sends SIGKILL and waits for the process to exit.
     pub async fn kill(&mut self) {
         self.child.kill().await.unwrap();
+    }
+
+    /// Sends SIGTERM and waits for the process to exit.
+    pub async fn terminate(&mut self) -> ExitStatus {
+        let script = format!("kill -TERM {}", self.child.id().unwrap());
+        Command::new("sh")
+            .args(["-c", &script])
+            .status()
+            .await
+            .unwrap();
+        self.child.wait().await.unwrap()
     }
 
     pub fn read_log(&self) -> String {

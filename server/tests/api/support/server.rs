@@ -3,6 +3,7 @@ use std::path::PathBuf;
 use std::sync::Arc;
 
 use clap::{CommandFactory, FromArgMatches};
+use military_mortgage_server::imports::Mode;
 use military_mortgage_server::imports::content::import_content;
 use military_mortgage_server::server::Server;
 use military_mortgage_server::settings::Settings;
@@ -83,10 +84,15 @@ impl TestServer {
 
     /// Loads `content` as `import content` does. Photo paths are relative to `self.directory`.
     pub async fn import_content(&self, content: Value) {
-        let file = self.write_file("content.json", content.to_string());
-        import_content(&self.state.pool, &self.state.file_store, &file, false)
-            .await
-            .unwrap();
+        import_content(
+            &self.state.pool,
+            &self.state.file_store,
+            content.to_string().as_bytes(),
+            self.directory.path(),
+            Mode::Apply,
+        )
+        .await
+        .unwrap();
     }
 }
 

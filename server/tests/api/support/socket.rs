@@ -2,7 +2,7 @@ use futures_util::{SinkExt, StreamExt};
 use serde_json::json;
 use tokio::net::TcpStream;
 use tokio::time::timeout;
-use tokio_tungstenite::tungstenite::Message;
+use tokio_tungstenite::tungstenite::{Error, Message};
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
 
 use super::{TestClient, WAIT_TIMEOUT};
@@ -12,8 +12,17 @@ pub struct TestSocket(WebSocketStream<MaybeTlsStream<TcpStream>>);
 
 impl TestSocket {
     pub async fn connect(server_url: &str) -> Self {
+        Self::try_connect(server_url).await.unwrap()
+    }
+
+    /// The error is the HTTP status of a refused upgrade.
+    pub async fn try_connect(server_url: &str) -> Result<Self, u16> {
         let url = format!("{}/live", server_url.replace("http://", "ws://"));
-        Self(connect_async(url).await.unwrap().0)
+        match connect_async(url).await {
+            Ok((stream, _)) => Ok(Self(stream)),
+            Err(Error::Http(response)) => Err(response.status().as_u16()),
+            Err(error) => panic!("cannot connect: {error}"),
+        }
     }
 
     /// Connects, sends the device ID and consumes the `refetch` that confirms the subscription.

@@ -3,11 +3,11 @@
 use super::flats::{add_blank_row, add_flat_row, parse_flats};
 use crate::back_office::FormState;
 use crate::back_office::content::photos::parse_photo_ids;
+use crate::back_office::form::parse_coordinates;
 use crate::back_office::form::values::{self, format_variant};
-use crate::back_office::form::{Coordinates, parse_coordinates};
 use crate::back_office::format::format_number;
 use crate::catalog::{PropertyInput, PropertyStatus};
-use crate::validation::{FieldErrors, Valid, YEAR_RANGE};
+use crate::validation::{Coordinates, FieldErrors, Valid, YEAR_RANGE};
 
 pub fn create_blank_form() -> FormState {
     let mut form = FormState::default();
