@@ -1,3 +1,6 @@
+// The same zone on every machine, and not UTC, which would hide a shifted calendar date.
+process.env.TZ = 'Europe/Moscow';
+
 // renderRouter always calls jest.useFakeTimers(), but network I/O needs real timers.
 // `hrtime` is left out, because Jest fakes every API when doNotFake lists all of them.
 const REAL_TIMER_APIS = [

@@ -1,6 +1,11 @@
 import { expect, test } from '@playwright/test';
 import { getRenderPath } from '../demo/renderPaths';
-import { fillFields, signInToBackOffice, submitWithButton } from '../server/backOffice';
+import {
+  fillFields,
+  pressButton,
+  signInToBackOffice,
+  submitWithButton,
+} from '../server/backOffice';
 import { createDemoSpecialist } from '../server/demoDatabase';
 import { startTemporaryServer } from '../server/temporaryServer';
 
@@ -18,10 +23,6 @@ let server;
 
 async function fetchProperty(page) {
   return (await page.request.get(`${server.url}/properties/park`)).json();
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).first().click();
 }
 
 test.beforeEach(async ({ page }) => {

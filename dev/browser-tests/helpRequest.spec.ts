@@ -2,16 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { openPreview } from '../preview/browser';
 import { servePreview } from '../preview/previewBuild';
-import { signInToBackOffice, submitWithButton } from '../server/backOffice';
+import { pressButton, signInToBackOffice, submitWithButton } from '../server/backOffice';
 import { createDemoSpecialist } from '../server/demoDatabase';
 import { startTemporaryServer } from '../server/temporaryServer';
 
 function createPdf(name) {
   return { name, mimeType: 'application/pdf', buffer: Buffer.from(`%PDF-1.4\n% ${name}\n%%EOF\n`) };
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 let server;

@@ -9,13 +9,15 @@ export async function signInToBackOffice(page: Page, serverUrl: string): Promise
   await submitWithButton(page, 'Войти');
 }
 
-/** Presses a submit button, in the open dialog if there is one, and waits for the next page. */
-export async function submitWithButton(page: Page, name: string): Promise<void> {
+/** Presses the first button with `name`, in the open dialog if there is one. */
+export async function pressButton(page: Page, name: string): Promise<void> {
   const scope = page.locator('body, dialog[open]').last();
-  await Promise.all([
-    page.waitForEvent('load'),
-    scope.getByRole('button', { name, exact: true }).click(),
-  ]);
+  await scope.getByRole('button', { name, exact: true }).first().click();
+}
+
+/** Presses a submit button and waits for the next page. */
+export async function submitWithButton(page: Page, name: string): Promise<void> {
+  await Promise.all([page.waitForEvent('load'), pressButton(page, name)]);
 }
 
 /** Types each value into the field that has its key as the label. */

@@ -3,11 +3,12 @@ import {
   buildSchemeParams,
   createPhone,
   createRealServer,
+  enterText,
   pressButton,
+  pressControl,
   screen,
-  userEvent,
 } from '../support';
-import { enterText, fillCalculator, findOwnFunds, getPastDate } from '../support/calculator';
+import { fillCalculator, findOwnFunds, getPastDate } from '../support/calculator';
 import { formatDateInput } from '@/lib/dateInput';
 
 beforeEach(async () => {
@@ -29,7 +30,7 @@ test('check 4: age 30, five years of membership and a bank at 10% follow the for
   await screen.findByText('Банк «Опора» · 9%');
 
   await pressButton('Банк');
-  await userEvent.press(await screen.findByRole('radio', { name: /Банк «Маяк»/ }));
+  await pressControl('radio', /Банк «Маяк»/);
 
   expect(await findOwnFunds('755 423 ₽')).toBeOnTheScreen();
   expect(screen.getByLabelText('Накопления НИС: ≈ 2 055 925 ₽')).toBeOnTheScreen();
@@ -53,7 +54,7 @@ test('check 5: an age of 45 blocks the calculation', async () => {
 test('check 6: deleting the only saved calculation empties the list', async () => {
   await fillCalculator();
   await pressButton('Сохранить расчёт');
-  await userEvent.press(screen.getByLabelText('Ещё'));
+  await pressControl('tab', 'Ещё');
   await pressButton('Сохранённые расчёты');
 
   await pressButton('Удалить расчёт на 6 000 000 ₽');

@@ -1,10 +1,10 @@
 import {
   createPhone,
   createRealServer,
-  fireEvent,
   pressButton,
   pressControl,
   screen,
+  turnSwitchOn,
   userEvent,
   waitFor,
 } from '../support';
@@ -86,7 +86,7 @@ describe("a card's own funds equal the calculator's for the same flat", () => {
     phone.writeRecord(profileRecord, participantProfile);
     await phone.launchApp('/calculator');
     await pressButton(/^Уточнить расчёт/);
-    fireEvent(screen.getByLabelText('Это повторная покупка по НИС'), 'valueChange', true);
+    turnSwitchOn('Это повторная покупка по НИС');
     await userEvent.type(screen.getByLabelText('Точная сумма накоплений'), '1200000');
     await waitFor(() => expect(phone.readRecord(profileRecord).knownSavingsRub).toBe(1_200_000));
 

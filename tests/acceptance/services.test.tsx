@@ -1,9 +1,9 @@
-import { createPhone, createRealServer, pressButton, screen, userEvent } from '../support';
+import { createPhone, createRealServer, enterText, pressButton, screen } from '../support';
 import { Linking } from 'react-native';
 
 async function lookUpNumber(rowName, fieldLabel, text) {
   await pressButton(rowName);
-  await userEvent.paste(await screen.findByLabelText(fieldLabel), text);
+  await enterText(fieldLabel, text);
   await pressButton('Проверить');
 }
 

@@ -1,13 +1,4 @@
-import {
-  buildBankOffer,
-  buildSchemeParams,
-  createFakeServer,
-  createPhone,
-  fireEvent,
-  screen,
-  userEvent,
-} from '.';
-import { profileRecord } from '@/features/profile';
+import { buildBankOffer, buildSchemeParams, createPhoneWithFakeServer, enterText, screen } from '.';
 import { addCalendarMonths, getToday } from '@/lib/calendarDate';
 import { formatDateInput } from '@/lib/dateInput';
 
@@ -21,16 +12,13 @@ export const PARTICIPANT_DATES = {
   entryDate: getPastDate({ years: 5 }),
 };
 
-/** Creates a phone with `profile`, and a fake server with one offer at 10% unless `data` differs. */
-export async function createCalculatorPhone({ profile = {}, ...data } = {}) {
-  const server = await createFakeServer({
+/** Creates a phone and a fake server with one offer at 10%, unless `options` differ. */
+export function createCalculatorPhone(options = {}) {
+  return createPhoneWithFakeServer({
     bankOffers: [buildBankOffer()],
     schemeParams: buildSchemeParams(),
-    ...data,
+    ...options,
   });
-  const phone = await createPhone(server);
-  phone.writeRecord(profileRecord, { ...profileRecord.defaultValue, ...profile });
-  return { server, phone };
 }
 
 /** Opens the calculator on a result for a profile with PARTICIPANT_DATES. */
@@ -44,18 +32,10 @@ export async function openResult({ priceRub = 6_000_000, profile = {}, ...data }
   return { server, phone, app };
 }
 
-export async function enterText(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
 export async function fillCalculator() {
   await enterText('Стоимость жилья', '6000000');
   await enterText('Дата рождения', formatDateInput(PARTICIPANT_DATES.birthDate));
   await enterText('Дата включения в НИС', formatDateInput(PARTICIPANT_DATES.entryDate));
-}
-
-export function turnSwitchOn(label) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', true);
 }
 
 export function findOwnFunds(amount) {

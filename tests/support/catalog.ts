@@ -2,8 +2,7 @@ import {
   buildBankOffer,
   buildProperty,
   buildSchemeParams,
-  createFakeServer,
-  createPhone,
+  createPhoneWithFakeServer,
   screen,
   waitFor,
 } from '.';
@@ -49,10 +48,9 @@ export const participantProfile = {
   entryDate: addCalendarYears(getToday(), -5),
 };
 
-/** Creates a phone and a fake server that holds `catalogContent`, changed by `data`. */
-export async function createCatalogPhone(data = {}) {
-  const server = await createFakeServer({ ...catalogContent, ...data });
-  return { server, phone: await createPhone(server) };
+/** Creates a phone and a fake server that holds `catalogContent`, changed by `options`. */
+export function createCatalogPhone(options = {}) {
+  return createPhoneWithFakeServer({ ...catalogContent, ...options });
 }
 
 /** Waits until the cards on the screen are exactly those of `properties`, in any order. */

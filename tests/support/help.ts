@@ -1,22 +1,7 @@
-import {
-  act,
-  createFakeServer,
-  createPhone,
-  fireEvent,
-  PDF_CONTENT,
-  pressButton,
-  screen,
-  userEvent,
-} from '.';
+import { enterText, launchWithFakeServer, PDF_CONTENT, pressButton, screen, userEvent } from '.';
 
 export const QUESTION = 'Можно ли сдавать квартиру в аренду?';
 export const QUESTION_FORM_URL = '/help-requests/new?type=lawyer';
-
-/** Replaces a field's text and waits for the asynchronous validation that follows. */
-export async function enterText(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
 
 /** Fills in the open lawyer form, as on a first request. */
 export async function fillQuestionForm(question = QUESTION) {
@@ -42,14 +27,6 @@ export async function attachPdf(phone, fileName = 'Скан.pdf', bytes = Buffer
   phone.services.attachmentFiles.host.selectFiles.mockResolvedValueOnce([file]);
   await pressButton('Приложить файл');
   await pressButton('PDF');
-}
-
-/** Launches the app at `url` against a fake server with `data`. */
-export async function launchWithFakeServer(url: string, data = {}) {
-  const server = await createFakeServer(data);
-  const phone = await createPhone(server);
-  await phone.launchApp(url);
-  return { server, phone };
 }
 
 /** Opens the screen of `request`, the only one on a fake server. */

@@ -4,7 +4,8 @@ export { createJsonResponse, createProblemResponse, faults } from '../../dev/fak
 export * from '../../dev/fakeServer/builders';
 export * from '../../dev/fakeServer/helpBuilders';
 export { registerCleanup } from './cleanup';
-export { pressButton, pressControl } from './interactions';
+export { enterText, pressButton, pressControl, turnSwitchOn } from './interactions';
+export { createPhoneWithFakeServer, launchWithFakeServer } from './launch';
 export { createTestMap } from './mapHost';
 export { createPhone } from './phone';
 export { createFakeServer, createRealServer } from './servers';

@@ -1,4 +1,4 @@
-import { createFakeServer, createPhone, pressButton, screen } from '../../support';
+import { createPhoneWithFakeServer, pressButton, screen } from '../../support';
 import { Linking } from 'react-native';
 
 const association = {
@@ -9,7 +9,7 @@ const association = {
 };
 
 async function openAbout({ isOffline = false } = {}) {
-  const phone = await createPhone(await createFakeServer({ association }));
+  const { phone } = await createPhoneWithFakeServer({ association });
   if (isOffline) phone.goOffline();
   await phone.launchApp('/about');
 }

@@ -1,11 +1,9 @@
-import { buildProperty, pressButton, screen } from '../../support';
+import { buildProperty, enterText, pressButton, screen, turnSwitchOn } from '../../support';
 import {
   createCalculatorPhone,
-  enterText,
   fillCalculator,
   findOwnFunds,
   openResult,
-  turnSwitchOn,
 } from '../../support/calculator';
 
 const properties = [

@@ -1,7 +1,6 @@
-import { act, pressButton, screen, userEvent } from '../../support';
+import { act, enterText, pressButton, pressControl, screen, userEvent } from '../../support';
 import {
   createCalculatorPhone,
-  enterText,
   fillCalculator,
   findOwnFunds,
   getPastDate,
@@ -78,8 +77,8 @@ test('an edited price survives a tab switch after a price link', async () => {
   await openResult({ priceRub: 6_000_000 });
   await enterText('Стоимость жилья', '7000000');
 
-  await userEvent.press(screen.getByLabelText('Ещё'));
-  await userEvent.press(screen.getByLabelText('Калькулятор'));
+  await pressControl('tab', 'Ещё');
+  await pressControl('tab', 'Калькулятор');
 
   expect(await screen.findByDisplayValue('7 000 000')).toBeOnTheScreen();
 });
@@ -123,7 +122,7 @@ test('deleting the profile clears the form', async () => {
   await pressButton('Удалить профиль');
   await pressButton('Удалить все данные');
 
-  await userEvent.press(await screen.findByLabelText('Калькулятор'));
+  await pressControl('tab', 'Калькулятор');
   await screen.findByText('Узнайте, сколько нужно доплатить');
   expect(screen.queryAllByDisplayValue(/\d/)).toEqual([]);
 });

@@ -1,7 +1,13 @@
-import { buildBankOffer, pressButton, screen, userEvent } from '../../support';
-import { enterText, openResult, turnSwitchOn } from '../../support/calculator';
+import {
+  buildBankOffer,
+  enterText,
+  pressButton,
+  screen,
+  turnSwitchOn,
+  userEvent,
+} from '../../support';
+import { openResult } from '../../support/calculator';
 import { profileRecord } from '@/features/profile';
-import { getToday } from '@/lib/calendarDate';
 
 const SAVINGS_LABEL = 'Точная сумма накоплений';
 const KNOWN_SAVINGS = { knownSavingsRub: 1_750_000, knownSavingsDate: '2025-12-01' };
@@ -23,7 +29,7 @@ test("savings of 0 are stored in the profile with today's date", async () => {
 
   expect(phone.readRecord(profileRecord)).toMatchObject({
     knownSavingsRub: 0,
-    knownSavingsDate: getToday(),
+    knownSavingsDate: '2027-01-08',
   });
 });
 

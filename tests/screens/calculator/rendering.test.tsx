@@ -1,5 +1,5 @@
-import { buildProperty, screen, userEvent } from '../../support';
-import { enterText, findOwnFunds, openResult } from '../../support/calculator';
+import { buildProperty, enterText, pressControl, screen } from '../../support';
+import { findOwnFunds, openResult } from '../../support/calculator';
 import { CoverPhoto } from '@/features/catalog/components/CoverPhoto';
 
 // CoverPhoto is not memoized, so it renders exactly when its card does.
@@ -7,9 +7,9 @@ jest.mock('@/features/catalog/components/CoverPhoto', () => ({ CoverPhoto: jest.
 
 test('typing a price re-renders no catalog card', async () => {
   await openResult({ properties: [buildProperty()] });
-  await userEvent.press(screen.getByLabelText('Каталог'));
+  await pressControl('tab', 'Каталог');
   await screen.findByText('Южный квартал · Краснодарский край');
-  await userEvent.press(screen.getByLabelText('Калькулятор'));
+  await pressControl('tab', 'Калькулятор');
   expect(CoverPhoto).toHaveBeenCalled();
   jest.mocked(CoverPhoto).mockClear();
 

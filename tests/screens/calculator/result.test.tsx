@@ -1,8 +1,6 @@
 import { buildBankOffer, buildSchemeParams, fireEvent, pressButton, screen } from '../../support';
 import { createCalculatorPhone, getPastDate, openResult } from '../../support/calculator';
 import { Share } from 'react-native';
-import { addCalendarYears, getToday } from '@/lib/calendarDate';
-import { formatFullDate } from '@/lib/dateFormat';
 
 test.each([
   [
@@ -40,13 +38,10 @@ test('names the year of the scheme parameters', async () => {
 });
 
 test('gives the eligibility date under three years of membership', async () => {
-  const entryDate = getPastDate({ years: 2 });
+  await openResult({ profile: { entryDate: '2025-01-08' } });
 
-  await openResult({ profile: { entryDate } });
-
-  const eligibilityDate = formatFullDate(addCalendarYears(entryDate, 3));
   expect(screen.getByText(/появляется через 3 года участия/)).toBeOnTheScreen();
-  expect(screen.getByText(`У вас — с ${eligibilityDate}`, { exact: false })).toBeOnTheScreen();
+  expect(screen.getByText(/У вас — с 8 января 2028/)).toBeOnTheScreen();
 });
 
 test('says how much stays in the account when savings exceed the price', async () => {
@@ -102,7 +97,7 @@ test("shared text holds the figures and none of the user's dates", async () => {
   await pressButton('Поделиться расчётом');
 
   expect(share.mock.lastCall[0].message.replaceAll('\u00A0', ' ').split('\n')).toEqual([
-    `Расчёт военной ипотеки на ${formatFullDate(getToday()).replace('\u00A0', ' ')} года`,
+    'Расчёт военной ипотеки на 8 января 2027 года',
     'Банк «Маяк» · 10%',
     '',
     'Стоимость жилья: 6 000 000 ₽',

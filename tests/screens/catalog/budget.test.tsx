@@ -1,4 +1,4 @@
-import { pressButton, screen, userEvent } from '../../support';
+import { enterText, pressButton, screen } from '../../support';
 import { profileRecord } from '@/features/profile';
 import { enterText } from '../../support/calculator';
 import {
@@ -19,7 +19,7 @@ async function launchAsParticipant(initialUrl = '/') {
 
 async function enterOwnFunds(text) {
   await pressButton('Бюджет');
-  await userEvent.paste(screen.getByLabelText('Собственные средства'), text);
+  await enterText('Собственные средства', text);
 }
 
 async function enterDates() {

@@ -1,14 +1,13 @@
-import { pressButton, screen, userEvent } from '../../support';
-import { launchWithFakeServer } from '../../support/help';
+import { launchWithFakeServer, pressButton, pressControl, screen } from '../../support';
 
 async function openSection(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await pressControl('radio', name);
 }
 
 async function tickPassport() {
   const { phone } = await launchWithFakeServer('/guides/mortgage');
   await openSection('Документы');
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Паспорт' }));
+  await pressControl('checkbox', 'Паспорт');
   return phone;
 }
 

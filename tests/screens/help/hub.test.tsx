@@ -1,5 +1,11 @@
-import { buildHelpRequest, buildReply, pressButton, screen, waitFor } from '../../support';
-import { launchWithFakeServer } from '../../support/help';
+import {
+  buildHelpRequest,
+  buildReply,
+  launchWithFakeServer,
+  pressButton,
+  screen,
+  waitFor,
+} from '../../support';
 
 const UNREAD_CARD = /есть обновления/;
 

@@ -1,12 +1,14 @@
 import {
   createJsonResponse,
   createProblemResponse,
+  enterText,
   faults,
+  launchWithFakeServer,
   pressButton,
   screen,
   waitFor,
 } from '../../support';
-import { enterText, launchWithFakeServer, submitQuestion } from '../../support/help';
+import { submitQuestion } from '../../support/help';
 
 const WAITING_TEXT = 'Отправим, когда появится связь';
 

@@ -1,5 +1,5 @@
-import { buildHelpRequest, pressButton, screen, waitFor } from '../../support';
-import { enterText, openRequest, sendMessage } from '../../support/help';
+import { buildHelpRequest, enterText, pressButton, screen, waitFor } from '../../support';
+import { openRequest, sendMessage } from '../../support/help';
 
 test('half-written text survives a restart', async () => {
   const { phone, url } = await openRequest(buildHelpRequest());

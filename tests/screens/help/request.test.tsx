@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import {
   buildHelpRequest,
   buildReply,
-  createFakeServer,
-  createPhone,
+  createPhoneWithFakeServer,
   faults,
   fireEvent,
+  launchWithFakeServer,
   pressButton,
   screen,
   waitFor,
 } from '../../support';
-import { launchWithFakeServer, openRequest } from '../../support/help';
+import { openRequest } from '../../support/help';
 
 const ACTION_NAMES = ['Закрыть обращение', 'Удалить обращение', 'Отправить сообщение'];
 
@@ -123,9 +123,8 @@ test('a request that does not exist leads back to the list', async () => {
 
 test('a request that is not on the phone offers Retry while the server fails', async () => {
   const request = buildHelpRequest();
-  const server = await createFakeServer({ helpRequests: [request] });
+  const { server, phone } = await createPhoneWithFakeServer({ helpRequests: [request] });
   server.setFault('/help-requests', faults.serverError);
-  const phone = await createPhone(server);
   await phone.launchApp(`/help-requests/${request.id}`);
   await screen.findByText('Сервис временно недоступен');
 

@@ -2,18 +2,14 @@ import {
   act,
   buildProperty,
   createProblemResponse,
+  enterText,
   fireEvent,
+  launchWithFakeServer,
   pressButton,
   screen,
   userEvent,
 } from '../../support';
-import {
-  enterText,
-  fillQuestionForm,
-  launchWithFakeServer,
-  QUESTION_FORM_URL,
-  submitQuestion,
-} from '../../support/help';
+import { fillQuestionForm, QUESTION_FORM_URL, submitQuestion } from '../../support/help';
 
 const PHONE_ERROR = /Введите номер из 11 цифр/;
 
@@ -23,7 +19,7 @@ describe('validation', () => {
   test('an incomplete phone is reported only after the field is left', async () => {
     await launchWithFakeServer(QUESTION_FORM_URL);
 
-    await enterText('Телефон', '8 900 00');
+    await userEvent.type(await screen.findByLabelText('Телефон'), '8 900 00', { skipBlur: true });
     expect(screen.queryByText(PHONE_ERROR)).toBeNull();
 
     await act(async () => fireEvent(screen.getByLabelText('Телефон'), 'blur'));

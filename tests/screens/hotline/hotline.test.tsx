@@ -1,11 +1,11 @@
-import { createFakeServer, createPhone, pressButton, screen } from '../../support';
+import { createPhoneWithFakeServer, pressButton, screen } from '../../support';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
 
 async function callHotlineOffline(path) {
-  const phone = await createPhone(await createFakeServer());
+  const { phone } = await createPhoneWithFakeServer();
   phone.goOffline();
   await phone.launchApp(path);
   await pressButton('Позвонить на горячую линию');

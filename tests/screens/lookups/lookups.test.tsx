@@ -1,7 +1,7 @@
 import {
-  createFakeServer,
-  createPhone,
+  enterText,
   faults,
+  launchWithFakeServer,
   pressButton,
   screen,
   userEvent,
@@ -17,16 +17,15 @@ const AGREEMENT = {
   note: 'Не хватает копии паспорта.',
 };
 
-async function openLookup({ lookup = AGREEMENT, certificateNumber = null } = {}) {
-  const server = await createFakeServer({ lookups: [lookup] });
-  const phone = await createPhone(server);
-  phone.writeRecord(profileRecord, { ...profileRecord.defaultValue, certificateNumber });
-  await phone.launchApp('/lookups/agreement');
-  return { server, phone };
+function openLookup({ lookup = AGREEMENT, certificateNumber = null } = {}) {
+  return launchWithFakeServer('/lookups/agreement', {
+    lookups: [lookup],
+    profile: { certificateNumber },
+  });
 }
 
 async function submitNumber(text = '2611-00012345') {
-  await userEvent.paste(await screen.findByLabelText('Номер свидетельства'), text);
+  await enterText('Номер свидетельства', text);
   await pressButton('Проверить');
 }
 

@@ -1,11 +1,11 @@
-import { createFakeServer, createPhone, pressButton, screen } from '../../support';
+import { createPhoneWithFakeServer, pressButton, screen } from '../../support';
 import { Linking } from 'react-native';
 
 /** Launches the app as the system does: iOS and Android report `url` through different calls. */
 async function openLink(url) {
   jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValue(url);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
-  const phone = await createPhone(await createFakeServer());
+  const { phone } = await createPhoneWithFakeServer();
   return phone.launchApp(null);
 }
 

@@ -1,5 +1,4 @@
-import { createFakeServer, createPhone, pressButton, screen } from '../../support';
-import { profileRecord } from '@/features/profile';
+import { buildSchemeParams, launchWithFakeServer, pressButton, screen } from '../../support';
 import { addCalendarMonths, getToday } from '@/lib/calendarDate';
 
 test.each([
@@ -10,8 +9,7 @@ test.each([
   ['Предложения банков', ['offers']],
   ['О приложении', ['about']],
 ])('the row «%s» opens its screen', async (name, expectedSegments) => {
-  const phone = await createPhone(await createFakeServer());
-  const app = await phone.launchApp('/more');
+  const { app } = await launchWithFakeServer('/more');
 
   await pressButton(name);
 
@@ -25,17 +23,10 @@ test.each([
 ])(
   '%i months with known savings of %s read «%s»',
   async (monthCount, knownSavingsRub, expected) => {
-    const schemeParams = {
-      year: 2026,
-      annualContributionRub: 360_000,
-      maxAgeYears: 45,
-      minMembershipYears: 3,
-    };
-    const phone = await createPhone(await createFakeServer({ schemeParams }));
-    const entryDate = addCalendarMonths(getToday(), -monthCount);
-    phone.writeRecord(profileRecord, { ...profileRecord.defaultValue, entryDate, knownSavingsRub });
-
-    await phone.launchApp('/more');
+    await launchWithFakeServer('/more', {
+      schemeParams: buildSchemeParams({ annualContributionRub: 360_000 }),
+      profile: { entryDate: addCalendarMonths(getToday(), -monthCount), knownSavingsRub },
+    });
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   },

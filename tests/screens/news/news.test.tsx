@@ -1,8 +1,7 @@
 import {
   act,
-  createFakeServer,
   createJsonResponse,
-  createPhone,
+  createPhoneWithFakeServer,
   faults,
   pressButton,
   screen,
@@ -19,14 +18,13 @@ const ARTICLE = {
 };
 const NEWER_ARTICLE = { ...ARTICLE, id: 'contribution', title: 'Взнос вырос' };
 
-async function createReader(news = [ARTICLE]) {
-  const server = await createFakeServer({ news });
-  return { server, phone: await createPhone(server) };
+function createNewsPhone(news = [ARTICLE]) {
+  return createPhoneWithFakeServer({ news });
 }
 
 describe('the list', () => {
   test('shows the date, title and summary', async () => {
-    const { phone } = await createReader();
+    const { phone } = await createNewsPhone();
 
     await phone.launchApp('/news');
 
@@ -36,7 +34,7 @@ describe('the list', () => {
   });
 
   test('says that there is no news yet', async () => {
-    const { phone } = await createReader([]);
+    const { phone } = await createNewsPhone([]);
 
     await phone.launchApp('/news');
 
@@ -44,7 +42,7 @@ describe('the list', () => {
   });
 
   test('loads on Retry after a server error', async () => {
-    const { server, phone } = await createReader();
+    const { server, phone } = await createNewsPhone();
     server.setFault('/news', faults.serverError);
     await phone.launchApp('/news');
     await screen.findByText('Сервис временно недоступен');
@@ -56,7 +54,7 @@ describe('the list', () => {
   });
 
   test('shows a new article after a pull', async () => {
-    const { server, phone } = await createReader();
+    const { server, phone } = await createNewsPhone();
     await phone.launchApp('/news');
     await screen.findByText('Банки снизили ставки');
 
@@ -69,7 +67,7 @@ describe('the list', () => {
 
 describe('an article', () => {
   test('that was never opened reads offline after a relaunch', async () => {
-    const { phone } = await createReader();
+    const { phone } = await createNewsPhone();
     await phone.launchApp('/news');
     await phone.waitUntilCached('/news');
     phone.goOffline();
@@ -81,7 +79,7 @@ describe('an article', () => {
   });
 
   test('that the list lacks is fetched by its ID', async () => {
-    const { server, phone } = await createReader();
+    const { server, phone } = await createNewsPhone();
     server.setFault('/news/contribution', { response: createJsonResponse(NEWER_ARTICLE) });
 
     await phone.launchApp('/news/contribution');
@@ -90,7 +88,7 @@ describe('an article', () => {
   });
 
   test('that no longer exists leads to the list', async () => {
-    const { phone } = await createReader();
+    const { phone } = await createNewsPhone();
     await phone.launchApp('/news/withdrawn');
 
     await pressButton('Все новости');
@@ -99,7 +97,7 @@ describe('an article', () => {
   });
 
   test('that is not cached reports the missing connection', async () => {
-    const { phone } = await createReader();
+    const { phone } = await createNewsPhone();
     phone.goOffline();
 
     await phone.launchApp('/news/rates');
@@ -109,7 +107,7 @@ describe('an article', () => {
 
   test('is shared with its title, summary and link', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-    const { phone } = await createReader();
+    const { phone } = await createNewsPhone();
     await phone.launchApp('/news/rates');
 
     await pressButton('Поделиться');

@@ -1,24 +1,9 @@
-import {
-  createFakeServer,
-  createPhone,
-  pressButton,
-  pressControl,
-  screen,
-  userEvent,
-} from '../../support';
+import { enterText, launchWithFakeServer, pressButton, pressControl, screen } from '../../support';
 import { router } from 'expo-router';
 import { profileRecord } from '@/features/profile';
 
-async function launchWithProfile(path = '/more') {
-  const server = await createFakeServer();
-  const phone = await createPhone(server);
-  phone.writeRecord(profileRecord, {
-    ...profileRecord.defaultValue,
-    name: 'Алексей',
-    birthDate: '1996-06-15',
-  });
-  await phone.launchApp(path);
-  return { server, phone };
+function launchWithProfile(url = '/more') {
+  return launchWithFakeServer(url, { profile: { name: 'Алексей', birthDate: '1996-06-15' } });
 }
 
 async function confirmDeletion() {
@@ -53,7 +38,7 @@ test('deletion ends on More, with no screen to go back to', async () => {
 
 test('deletion does not ask about unsaved edits', async () => {
   await launchWithProfile('/profile');
-  await userEvent.paste(await screen.findByLabelText('Имя'), 'Иван');
+  await enterText('Имя', 'Иван');
 
   await confirmDeletion();
 
@@ -110,7 +95,7 @@ test('later requests carry a new device ID', async () => {
 
   await deleteProfile();
   await pressButton('Договор ЦЖЗ');
-  await userEvent.paste(await screen.findByLabelText('Номер свидетельства'), '123456');
+  await enterText('Номер свидетельства', '123456');
   await pressButton('Проверить');
 
   await screen.findByText('Не найдено, проверьте номер');

@@ -1,15 +1,14 @@
-import { createFakeServer, createPhone, pressButton, screen, userEvent } from '../../support';
+import { enterText, launchWithFakeServer, pressButton, pressControl, screen } from '../../support';
 import { profileRecord } from '@/features/profile';
 
 async function fillFields(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {
-    await userEvent.paste(await screen.findByLabelText(label), text);
+    await enterText(label, text);
   }
 }
 
 async function openProfile() {
-  const phone = await createPhone(await createFakeServer());
-  await phone.launchApp('/more');
+  const { phone } = await launchWithFakeServer('/more');
   await pressButton(/^Профиль/);
   return phone;
 }
@@ -26,7 +25,7 @@ test('saving stores each field in its normal form', async () => {
     'Номер свидетельства': '№ 2611/ 00012345',
   });
   await pressButton('Регион');
-  await userEvent.press(await screen.findByRole('radio', { name: 'Краснодарский край' }));
+  await pressControl('radio', 'Краснодарский край');
 
   await pressButton('Сохранить');
 

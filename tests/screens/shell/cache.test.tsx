@@ -1,13 +1,18 @@
-import { buildNewsItem, createFakeServer, createPhone, faults, screen } from '../../support';
-import { profileRecord } from '@/features/profile';
+import {
+  buildNewsItem,
+  createPhoneWithFakeServer,
+  faults,
+  launchWithFakeServer,
+  screen,
+} from '../../support';
 
 const TITLE = 'Свидетельство действует полгода';
 const OFFLINE_BANNER = /^Нет связи\. Данные от/;
 
 async function launchWithCachedNews() {
-  const server = await createFakeServer({ news: [buildNewsItem({ title: TITLE })] });
-  const phone = await createPhone(server);
-  await phone.launchApp('/news');
+  const { server, phone } = await launchWithFakeServer('/news', {
+    news: [buildNewsItem({ title: TITLE })],
+  });
   await phone.waitUntilCached('/news');
   return { server, phone };
 }
@@ -53,8 +58,7 @@ test('a corrupt cache costs no user record', async () => {
   const logSpies = ['error', 'warn'].map((level) =>
     jest.spyOn(console, level).mockImplementation(),
   );
-  const phone = await createPhone(await createFakeServer());
-  phone.writeRecord(profileRecord, { ...profileRecord.defaultValue, name: 'Алексей' });
+  const { phone } = await createPhoneWithFakeServer({ profile: { name: 'Алексей' } });
   phone.services.cacheStorage.set('queries', '{"buster":"1","clientSt');
 
   await phone.launchApp('/more');
@@ -65,9 +69,7 @@ test('a corrupt cache costs no user record', async () => {
 });
 
 test('one launch online caches what every tab needs offline', async () => {
-  const phone = await createPhone(
-    await createFakeServer({ news: [buildNewsItem({ title: TITLE })] }),
-  );
+  const { phone } = await createPhoneWithFakeServer({ news: [buildNewsItem({ title: TITLE })] });
   await phone.launchApp('/more');
   await phone.waitUntilCached('/news', '/properties', '/regions', '/bank-offers', '/scheme-params');
   phone.goOffline();

@@ -1,4 +1,12 @@
-import { buildNewsItem, createFakeServer, createPhone, fireEvent, screen } from '../../support';
+import {
+  buildNewsItem,
+  createFakeServer,
+  createPhone,
+  launchWithFakeServer,
+  pressButton,
+  pressControl,
+  screen,
+} from '../../support';
 import { render } from '@testing-library/react-native';
 import { AppRoot } from '@/shell/AppRoot';
 import { Text } from '@/ui';
@@ -7,9 +15,9 @@ import { Text } from '@/ui';
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
 
 async function launchWithUnrenderableNews() {
-  const server = await createFakeServer({ news: [buildNewsItem({ title: { ru: 'Заголовок' } })] });
-  const phone = await createPhone(server);
-  await phone.launchApp('/news');
+  const { server } = await launchWithFakeServer('/news', {
+    news: [buildNewsItem({ title: { ru: 'Заголовок' } })],
+  });
   await screen.findByText('Не удалось открыть экран');
   return server;
 }
@@ -17,7 +25,7 @@ async function launchWithUnrenderableNews() {
 test('a render error leaves the other tabs usable', async () => {
   await launchWithUnrenderableNews();
 
-  fireEvent.press(screen.getByLabelText('Ещё'));
+  await pressControl('tab', 'Ещё');
 
   expect(await screen.findByText('О приложении')).toBeOnTheScreen();
 });
@@ -26,7 +34,7 @@ test('Retry after a render error downloads the content again', async () => {
   const server = await launchWithUnrenderableNews();
   server.data.news = [buildNewsItem({ title: 'Взнос проиндексирован' })];
 
-  fireEvent.press(screen.getByRole('button', { name: 'Повторить' }));
+  await pressButton('Повторить');
 
   expect(await screen.findByText('Взнос проиндексирован')).toBeOnTheScreen();
 });
@@ -44,7 +52,7 @@ test('Retry starts the app after the key store could not be read', async () => {
   await screen.findByText('Не удалось запустить приложение');
   createServices.mockReturnValue(services);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Повторить' }));
+  await pressButton('Повторить');
 
   expect(await screen.findByText('Каталог')).toBeOnTheScreen();
 });

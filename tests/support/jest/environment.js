@@ -1,10 +1,19 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const { WebSocket } = require('ws');
 
-/** Exposes Node's network classes, which the jest-expo setup files replace with mocks. */
-module.exports = class NetworkEnvironment extends ReactNativeEnvironment {
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  #timers = [];
+
   async setup() {
     await super.setup();
+    for (const name of ['setTimeout', 'setInterval']) {
+      this.global[name] = (...args) => {
+        const timer = globalThis[name](...args);
+        this.#timers.push(timer);
+        return timer;
+      };
+    }
+    // The jest-expo setup files replace Node's network classes with mocks.
     this.global.nodeNetwork = {
       fetch,
       FormData,
@@ -15,5 +24,11 @@ module.exports = class NetworkEnvironment extends ReactNativeEnvironment {
       AbortSignal,
       WebSocket,
     };
+  }
+
+  /** A pending timer, such as a request's timeout, would keep the worker process from exiting. */
+  async teardown() {
+    this.#timers.forEach((timer) => clearTimeout(timer));
+    await super.teardown();
   }
 };
