@@ -1,5 +1,18 @@
-import { buildHelpRequest, enterText, pressButton, screen, waitFor } from '../../support';
+import {
+  buildHelpRequest,
+  enterText,
+  faults,
+  fireEvent,
+  pressButton,
+  screen,
+  waitFor,
+} from '../../support';
 import { openRequest, sendMessage } from '../../support/help';
+
+/** A retry hides the button for a moment, which would interrupt a press that takes time. */
+async function cancelReply() {
+  await waitFor(() => fireEvent.press(screen.getByRole('button', { name: 'Отменить' })));
+}
 
 test('half-written text survives a restart', async () => {
   const { phone, url } = await openRequest(buildHelpRequest());
@@ -60,10 +73,26 @@ test('canceling a queued reply returns it to the composer', async () => {
   phone.goOffline();
   await sendMessage('С опечаткой');
 
-  await pressButton('Отменить');
+  await cancelReply();
 
   expect(screen.getByLabelText('Сообщение')).toHaveDisplayValue('С опечаткой');
   expect(screen.queryByText('Ждёт отправки')).toBeNull();
+});
+
+test('a reply that is canceled after a lost response and sent again is stored once', async () => {
+  const { server, phone } = await openRequest(buildHelpRequest());
+  server.setFault('/help-requests', faults.stall);
+  await sendMessage('Дополнение');
+  await waitFor(() => expect(server.data.helpRequests[0].replies).toHaveLength(1));
+  phone.goOffline();
+  server.clearFaults();
+
+  await cancelReply();
+  await pressButton('Отправить сообщение');
+  phone.goOnline();
+
+  await waitFor(() => expect(screen.queryByText(/Отправляем|Ждёт отправки/)).not.toBeOnTheScreen());
+  expect(server.data.helpRequests[0].replies).toMatchObject([{ text: 'Дополнение' }]);
 });
 
 test('half-written text can become a new request after the request ends', async () => {

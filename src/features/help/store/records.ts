@@ -72,6 +72,8 @@ const replyDraftSchema = z.object({
   id: z.string(),
   text: z.string(),
   attachments: attachmentsSchema,
+  /** The reply that the user last returned to the composer. The server may already have it. */
+  canceledReply: unsentReplySchema.optional(),
 });
 
 /** The time of the newest specialist activity that the user has seen; `id` is the request's. */

@@ -1,13 +1,12 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { UserStore } from '@/storage';
+import { removeDeliveredItems } from './deliveredItems';
 import { findById, findItem, removeItem, upsertItem } from './listRecords';
 import {
   readMarksRecord,
   refreshedAtRecord,
-  requestDraftsRecord,
   sentRequestSchema,
   sentRequestsRecord,
-  unsentRepliesRecord,
   type SentRequest,
 } from './records';
 import { moveUnsentContentsToDraft } from './requestDrafts';
@@ -44,10 +43,4 @@ export function removeSentRequest(store: UserStore, id: string): void {
   if (listUnsentContents(store, id).length > 0) moveUnsentContentsToDraft(store, request);
   removeItem(store, sentRequestsRecord, id);
   removeItem(store, readMarksRecord, id);
-}
-
-/** Also ends the queueing of an item whose own response was lost. */
-function removeDeliveredItems(store: UserStore, request: SentRequest): void {
-  removeItem(store, requestDraftsRecord, request.id);
-  request.replies.forEach((reply) => removeItem(store, unsentRepliesRecord, reply.id));
 }

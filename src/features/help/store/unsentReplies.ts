@@ -1,8 +1,13 @@
 import { v4 as generateUuid } from 'uuid';
 import type { AttachmentFile } from '@/native/attachments/AttachmentFiles';
 import type { UserStore } from '@/storage';
-import { findItem, removeItem, upsertItem } from './listRecords';
-import { replyDraftsRecord, unsentRepliesRecord, type UnsentReply } from './records';
+import { findById, findItem, removeItem, upsertItem } from './listRecords';
+import {
+  replyDraftsRecord,
+  unsentRepliesRecord,
+  type ReplyDraft,
+  type UnsentReply,
+} from './records';
 
 export interface ReplyContent {
   text: string;
@@ -29,7 +34,7 @@ export function getReplyDraft(store: UserStore, requestId: string): ReplyContent
 export function updateReplyDraft(
   store: UserStore,
   requestId: string,
-  changes: Partial<ReplyContent>,
+  changes: Partial<Omit<ReplyDraft, 'id'>>,
 ): void {
   upsertItem(store, replyDraftsRecord, {
     ...getReplyDraft(store, requestId),
@@ -42,9 +47,10 @@ export function enqueueReply(
   store: UserStore,
   requestId: string,
   { text, attachments }: ReplyContent,
+  id: string = generateUuid(),
 ): void {
   upsertItem(store, unsentRepliesRecord, {
-    id: generateUuid(),
+    id,
     requestId,
     text: text.trim(),
     attachments,
@@ -58,7 +64,7 @@ export function enqueueReply(
 export function submitReplyDraft(store: UserStore, requestId: string): void {
   const draft = getReplyDraft(store, requestId);
   if (isBlank(draft)) return;
-  enqueueReply(store, requestId, draft);
+  enqueueReply(store, requestId, draft, findCanceledReplyId(store, requestId));
   removeItem(store, replyDraftsRecord, requestId);
 }
 
@@ -70,8 +76,25 @@ export function moveReplyToComposer(store: UserStore, replyId: string): void {
   updateReplyDraft(store, reply.requestId, {
     text: joinTexts([reply, draft]),
     attachments: [...reply.attachments, ...draft.attachments],
+    canceledReply: reply,
   });
   removeItem(store, unsentRepliesRecord, replyId);
+}
+
+/** Returns the ID of the canceled reply while the composer holds exactly its content. */
+export function findCanceledReplyId(store: UserStore, requestId: string): string | undefined {
+  const draft = findItem(store, replyDraftsRecord, requestId);
+  if (draft?.canceledReply === undefined) return undefined;
+  const { id, text, attachments } = draft.canceledReply;
+  const isUnchanged =
+    draft.text.trim() === text &&
+    draft.attachments.length === attachments.length &&
+    draft.attachments.every((file) => findById(attachments, file.id));
+  return isUnchanged ? id : undefined;
+}
+
+export function getFileIds(contents: ReplyContent[]): Set<string> {
+  return new Set(contents.flatMap((content) => content.attachments.map((file) => file.id)));
 }
 
 export function filterByRequest(replies: UnsentReply[], requestId: string): UnsentReply[] {

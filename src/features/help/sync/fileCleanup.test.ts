@@ -70,3 +70,14 @@ test('the copies of a request that the server has erased are deleted', () => {
 
   expect(deletedIds).toEqual(['file']);
 });
+
+test('a file system error does not interrupt a store update', () => {
+  const store = new UserStore(createMMKV());
+  updateReplyDraft(store, 'request', { attachments: [FILE] });
+  const deleteFile = () => {
+    throw new Error('The file is locked');
+  };
+  startFileCleanup({ store, attachmentFiles: { listFileIds: () => ['file'], deleteFile } });
+
+  expect(() => updateReplyDraft(store, 'request', { attachments: [] })).not.toThrow();
+});

@@ -1,5 +1,5 @@
 import { replyDraftsRecord, sentRequestsRecord, unsentRepliesRecord } from '../store/records';
-import type { ReplyContent } from '../store/unsentReplies';
+import { getFileIds } from '../store/unsentReplies';
 import type { SyncDependencies } from './syncDependencies';
 
 /**
@@ -25,8 +25,12 @@ export function startFileCleanup({
 
     for (const id of [...previousUnsentIds, ...previousDeliveredIds]) {
       if (unsentIds.has(id)) continue;
-      if (!deliveredIds.has(id)) attachmentFiles.deleteFile(id);
-      else if (previousUnsentIds.has(id)) attachmentFiles.moveFileToCache(id);
+      try {
+        if (!deliveredIds.has(id)) attachmentFiles.deleteFile(id);
+        else if (previousUnsentIds.has(id)) attachmentFiles.moveFileToCache(id);
+      } catch {
+        // An error here would interrupt the store update. The next launch lists the file again.
+      }
     }
     previousUnsentIds = unsentIds;
     previousDeliveredIds = deliveredIds;
@@ -34,8 +38,4 @@ export function startFileCleanup({
 
   cleanUpFiles();
   return store.subscribe(cleanUpFiles);
-}
-
-function getFileIds(messages: ReplyContent[]): Set<string> {
-  return new Set(messages.flatMap((message) => message.attachments.map((file) => file.id)));
 }

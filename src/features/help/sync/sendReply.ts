@@ -34,6 +34,8 @@ export async function sendReply(
     if (refusal.fieldErrors.attachments === 'not_found') {
       // The server purges uploads that no reply references, so the retry repeats them.
       updateItem(store, unsentRepliesRecord, reply.id, { uploadedFileIds: [] });
+      // Or a canceled reply has delivered the files, and the refresh removes them from this one.
+      await refreshSentRequests(dependencies);
       throw error;
     }
     if (STALE_COPY_CODES.includes(refusal.code)) await refreshSentRequests(dependencies);
