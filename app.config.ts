@@ -2,6 +2,7 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import { withoutIosBackup } from './plugins/withoutIosBackup';
 import { parseAppConfig } from './src/config/appConfig';
 import { lightColors } from './src/theme/tokens';
 
@@ -86,5 +87,5 @@ export function createExpoConfig(rootDirectory: string): ExpoConfig {
 export default function createProductionConfig(): ExpoConfig {
   // Fails the build, rather than the first launch, when a setting is missing.
   parseAppConfig(process.env);
-  return createExpoConfig('.');
+  return withoutIosBackup(createExpoConfig('.'));
 }

@@ -7,3 +7,9 @@ export const DEMO_SPECIALIST = {
   name: 'Дежурный специалист',
   password: 'demo-password',
 };
+
+/** Valid values for the settings that the production entry requires. */
+export const SAMPLE_BUILD_SETTINGS = {
+  EXPO_PUBLIC_API_URL: 'https://api.association.example',
+  EXPO_PUBLIC_HOTLINE_PHONE: DEMO_HOTLINE_PHONE,
+};

@@ -1,6 +1,6 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { DEMO_HOTLINE_PHONE } from './constants';
+import { SAMPLE_BUILD_SETTINGS } from './constants';
 import { runExpoCommand } from './expoCli';
 import { OUTPUT_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
@@ -16,10 +16,7 @@ export async function exportNativeBundle(platform: 'ios' | 'android'): Promise<N
   await runExpoCommand(
     ['export', '--platform', platform, '--source-maps', '--output-dir', outputDirectory],
     ROOT_DIRECTORY,
-    {
-      EXPO_PUBLIC_API_URL: 'https://api.association.example',
-      EXPO_PUBLIC_HOTLINE_PHONE: DEMO_HOTLINE_PHONE,
-    },
+    SAMPLE_BUILD_SETTINGS,
   );
 
   const bundleDirectory = path.join(outputDirectory, '_expo', 'static', 'js', platform);

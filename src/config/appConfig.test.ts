@@ -13,7 +13,9 @@ test('normalizes the address and the hotline number', () => {
 });
 
 test('names every missing setting', () => {
-  expect(() => parseAppConfig({})).toThrow('EXPO_PUBLIC_API_URL, EXPO_PUBLIC_HOTLINE_PHONE');
+  expect(() => parseAppConfig({})).toThrow(
+    'EXPO_PUBLIC_API_URL (Required), EXPO_PUBLIC_HOTLINE_PHONE (Required)',
+  );
 });
 
 test.each(['http://api.association.example', 'http://localhost.association.example'])(
@@ -24,3 +26,13 @@ test.each(['http://api.association.example', 'http://localhost.association.examp
     );
   },
 );
+
+test.each([
+  'https://пример.рф',
+  'https://API.association.example',
+  'https://api.association.example:443',
+])('refuses %s, which a WebView would report in another spelling', (apiUrl) => {
+  expect(() => parseAppConfig({ ...environment, EXPO_PUBLIC_API_URL: apiUrl })).toThrow(
+    'lowercase ASCII (Punycode) host',
+  );
+});

@@ -2,6 +2,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { AttachmentFile } from './AttachmentFiles';
 import { getLocalFileName } from './localFileName';
 
+/** The Expo modules leave their own copies in these when the app is killed during a selection. */
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+
 // A copy is stored at <root>/<attachment ID>/<file name>, under one of these two roots.
 
 /** Holds picked files until they are delivered. The system never evicts them. */
@@ -61,5 +64,8 @@ export function deleteFile(fileId: string): void {
 }
 
 export function deleteAllFiles(): void {
-  listExistingRoots().forEach((root) => root.delete());
+  const pickerDirectories = PICKER_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
+  for (const directory of [getUnsentRoot(), getCacheRoot(), ...pickerDirectories]) {
+    if (directory.exists) directory.delete();
+  }
 }

@@ -85,3 +85,13 @@ test('a denied camera permission has its own error', async () => {
 
   await expect(pickFiles('camera', OPTIONS)).rejects.toThrow(CameraPermissionError);
 });
+
+test('deleting all files includes a photo that an interrupted selection left behind', () => {
+  const photo = new File(Paths.cache, 'ImagePicker', 'photo.jpg');
+  photo.parentDirectory.create();
+  photo.write('pixels and location');
+
+  deleteAllFiles();
+
+  expect(photo.exists).toBe(false);
+});
