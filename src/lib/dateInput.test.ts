@@ -1,7 +1,7 @@
 import { formatDateInput, maskDateInput, parseDateInput } from './dateInput';
 
 function typeText(keys) {
-  return Array.from(keys).reduce((text, key) => maskDateInput(text + key), '');
+  return Array.from(keys).reduce((text, key) => maskDateInput(text + key, text), '');
 }
 
 describe('parseDateInput', () => {
@@ -57,22 +57,31 @@ describe('maskDateInput', () => {
   test.each(['1996-06-15', '15 июня 1996 г.', '15/6/1996', '15061996'])(
     'rewrites the pasted date %j',
     (text) => {
-      expect(maskDateInput(text)).toBe('15.06.1996');
+      expect(maskDateInput(text, '')).toBe('15.06.1996');
     },
   );
 
-  test.each(['1.06.1996', '15..1996', '155.06.1996', '15.06.', '15'])(
+  test.each(['1.06.1996', '15..1996', '155.06.1996', '15.06.19896', '15.06.', '15'])(
     'keeps the partly edited text %j',
     (text) => {
-      expect(maskDateInput(text)).toBe(text);
+      expect(maskDateInput(text, '15.06.1996')).toBe(text);
     },
   );
 
-  test.each(['1506.1996', '15.061996'])('restores the dot deleted from %j', (text) => {
-    expect(maskDateInput(text)).toBe('15.06.1996');
+  test.each([
+    ['15.06.1996', '1506.1996'],
+    ['1.06.1996', '106.1996'],
+    ['15.6.1996', '15.61996'],
+    ['15..1996', '15.1996'],
+  ])('restores a dot deleted from %j', (previousText, text) => {
+    expect(maskDateInput(text, previousText)).toBe(previousText);
+  });
+
+  test('lets Backspace delete a dot at the end', () => {
+    expect(maskDateInput('15.06', '15.06.')).toBe('15.06');
   });
 
   test('keeps pasted text that is not a date, so that the field can report it', () => {
-    expect(maskDateInput('15/06/96')).toBe('15/06/96');
+    expect(maskDateInput('15/06/96', '')).toBe('15/06/96');
   });
 });

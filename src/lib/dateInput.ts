@@ -39,10 +39,18 @@ export function formatDateInput(date: CalendarDate | null): string {
  * Returns what a date field shows after an edit. Dots appear during typing, a pasted date is
  * rewritten as `ДД.ММ.ГГГГ`, and an edit inside one part never moves digits into another.
  */
-export function maskDateInput(text: string): string {
+export function maskDateInput(text: string, previousText: string): string {
   if (/[^\d.]/.test(text)) return formatDateInput(parseDateInput(text)) || text;
-  return text
-    .replace(/^(\d{2})(\d+\.?\d*)$/, '$1.$2')
-    .replace(/^(\d*\.\d{2})(\d+)$/, '$1.$2')
-    .replace(/^(\d*\.\d*\.\d{4})\d$/, '$1');
+  const isTypedAfterYear = /\.\d*\.\d{4}$/.test(previousText) && text.startsWith(previousText);
+  if (isTypedAfterYear || isInnerDotDeleted(text, previousText)) return previousText;
+  return text.replace(/^(\d{2})(\d+\.?\d*)$/, '$1.$2').replace(/^(\d*\.\d{2})(\d+)$/, '$1.$2');
+}
+
+/** The number pad has no dot with which the user could restore a deleted one. */
+function isInnerDotDeleted(text: string, previousText: string): boolean {
+  return (
+    text.length === previousText.length - 1 &&
+    !previousText.startsWith(text) &&
+    text.replaceAll('.', '') === previousText.replaceAll('.', '')
+  );
 }

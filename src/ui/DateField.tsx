@@ -37,7 +37,7 @@ export function DateField({
         placeholder={t('ui.datePlaceholder')}
         keyboardType="number-pad"
         {...fieldProps}
-        onChangeText={(text) => onChangeText(maskDateInput(text))}
+        onChangeText={(text) => onChangeText(maskDateInput(text, value))}
         trailing={
           <IconButton
             icon="calendar-outline"

@@ -32,17 +32,18 @@ export function DatePicker({
     maximumDate: maximumDate ? toLocalDate(maximumDate) : undefined,
   };
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        testID="date-picker"
-        display="spinner"
-        onValueChange={(_event, value) => onSelect(toCalendarDate(value))}
-        onDismiss={onClose}
-      />
-    );
-  }
+  // New callbacks would reset the open dialog to its first date, so the element is created once.
+  const [androidDialog] = useState(() => (
+    <DateTimePicker
+      {...pickerProps}
+      testID="date-picker"
+      display="spinner"
+      onValueChange={(_event, value) => onSelect(toCalendarDate(value))}
+      onDismiss={onClose}
+    />
+  ));
+
+  if (Platform.OS === 'android') return androidDialog;
   return (
     <Sheet
       visible

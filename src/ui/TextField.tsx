@@ -41,6 +41,7 @@ export function TextField({
       <View className={getFieldBoxClassName({ error, isFocused })}>
         <TextInput
           accessibilityLabel={label}
+          accessibilityHint={error || hint}
           textAlignVertical={multiline ? 'top' : 'center'}
           {...inputProps}
           onFocus={(event) => {

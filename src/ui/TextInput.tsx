@@ -1,4 +1,5 @@
 import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -12,6 +13,7 @@ export type TextInputProps = NativeTextInputProps & {
 
 /** A borderless input in the app's font and colors. Its container draws the focus state. */
 export function TextInput({ variant = 'body', style, ...inputProps }: TextInputProps): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   // `lineHeight` is omitted: it moves the text of a single-line input off center on iOS.
   const { fontSize, weight } = textVariants[variant];
@@ -19,6 +21,8 @@ export function TextInput({ variant = 'body', style, ...inputProps }: TextInputP
     <NativeTextInput
       placeholderTextColor={colors.onSurfaceSubtle}
       cursorColor={colors.primary}
+      // The button above an iOS number pad, which React Native labels in English.
+      inputAccessoryViewButtonLabel={t(inputProps.returnKeyType === 'next' ? 'ui.next' : 'ui.done')}
       {...inputProps}
       style={[
         {

@@ -4,6 +4,7 @@ import { colorScheme } from 'nativewind';
 import { useState } from 'react';
 import { Modal, Platform } from 'react-native';
 import { Button, DateField, Photo, Sheet, TextField } from '@/ui';
+import { registerCleanup } from '../support/cleanup';
 import { renderUi } from '../support/renderUi';
 
 describe('Button', () => {
@@ -35,6 +36,28 @@ test('TextField counts code points after trimming', async () => {
 
   expect(screen.getByText('3 / 10')).toBeOnTheScreen();
 });
+
+test('a screen reader announces the error of a TextField with the field', async () => {
+  await renderUi(
+    <TextField label="Телефон" value="8" onChangeText={jest.fn()} error="Мало цифр" />,
+  );
+
+  expect(screen.getByHintText('Мало цифр')).toHaveAccessibleName('Телефон');
+});
+
+test.each([
+  ['done', 'Готово'],
+  ['next', 'Далее'],
+])(
+  'the button above a number pad with returnKeyType=%s reads «%s»',
+  async (returnKeyType, label) => {
+    await renderUi(
+      <TextField label="Телефон" value="" onChangeText={jest.fn()} returnKeyType={returnKeyType} />,
+    );
+
+    expect(screen.getByLabelText('Телефон')).toHaveProp('inputAccessoryViewButtonLabel', label);
+  },
+);
 
 describe('DateField', () => {
   function BirthDateField({ initialText = '' }) {
@@ -71,6 +94,17 @@ describe('DateField', () => {
     }
 
     expect(screen.getByLabelText('Дата рождения')).toHaveDisplayValue('15.06.1996');
+  });
+
+  test('a re-render does not reset the open Android dialog', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    registerCleanup(() => platform.restore());
+    await renderUi(<BirthDateField />);
+    const { onValueChange, onDismiss } = (await openPicker()).props;
+
+    await screen.rerenderAsync(<BirthDateField />);
+
+    expect(screen.getByTestId('date-picker').props).toMatchObject({ onValueChange, onDismiss });
   });
 
   test('opens the picker at maximumDate when the typed date is later', async () => {

@@ -4,6 +4,7 @@ export const ui = {
   clear: 'Очистить',
   close: 'Закрыть',
   done: 'Готово',
+  next: 'Далее',
   loading: 'Загрузка',
   datePlaceholder: 'ДД.ММ.ГГГГ',
   openCalendar: '{{label}}: выбрать в календаре',
