@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { parseJson } from '@/lib/parseJson';
 
 // Codes stay strings, because a newer server may send one that this release does not know.
 const problemSchema = z.object({
@@ -32,7 +33,7 @@ export class ApiError extends Error {
 
   /** Classifies a response whose `status` is not a success. */
   static fromResponse(status: number, body: string): ApiError {
-    const problem = parseProblem(body);
+    const problem = parseJson(body, problemSchema);
     return new ApiError(problem !== null && status < 500 ? 'refused' : 'server', status, problem);
   }
 
@@ -44,12 +45,4 @@ export class ApiError extends Error {
 
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
-}
-
-function parseProblem(body: string): Problem | null {
-  try {
-    return problemSchema.parse(JSON.parse(body));
-  } catch {
-    return null;
-  }
 }

@@ -1,5 +1,6 @@
 // The messages between the app and a map page. The scripts in server/static/map use these types.
 import { z } from 'zod/v3';
+import { parseJson } from '@/lib/parseJson';
 
 export interface Coordinates {
   lat: number;
@@ -58,9 +59,5 @@ export type MapCommand =
 
 /** Returns null when `message` is not a valid event: the provider's script can post messages too. */
 export function parseMapEvent(message: string): MapEvent | null {
-  try {
-    return eventSchema.parse(JSON.parse(message));
-  } catch {
-    return null;
-  }
+  return parseJson(message, eventSchema);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { REQUEST_TIMEOUT_MS } from '@/api';
+import { parseJson } from '@/lib/parseJson';
 import { getBackoffDelayMs } from './backoff';
 
 /** The server sends a heartbeat every 25 seconds. */
@@ -14,7 +15,7 @@ interface LiveSocketOptions {
   onRefetch: () => void;
 }
 
-/** Keeps a socket to the server open, and returns a function that closes it for good. */
+/** Keeps a socket to the server open, and returns a function that closes it permanently. */
 export function openLiveSocket({ apiUrl, deviceId, onRefetch }: LiveSocketOptions): () => void {
   let socket: WebSocket;
   /** Either the timeout of the open socket or the delay before the next one. */
@@ -35,7 +36,7 @@ export function openLiveSocket({ apiUrl, deviceId, onRefetch }: LiveSocketOption
     retryCount = 0;
     clearTimeout(timer);
     timer = setTimeout(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
-    if (isRefetchEvent(message)) onRefetch();
+    if (parseJson(message, refetchEventSchema) !== null) onRefetch();
   }
 
   function scheduleReconnect(): void {
@@ -57,12 +58,4 @@ export function openLiveSocket({ apiUrl, deviceId, onRefetch }: LiveSocketOption
 
   connectSocket();
   return closeSocket;
-}
-
-function isRefetchEvent(message: string): boolean {
-  try {
-    return refetchEventSchema.safeParse(JSON.parse(message)).success;
-  } catch {
-    return false;
-  }
 }
