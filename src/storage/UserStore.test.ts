@@ -61,3 +61,12 @@ test.each(['{"version":1,"da', '{"version":1,"data":[7]}'])(
     expect(storage.getString('notes.unreadable')).toBe(json);
   },
 );
+
+test('an update that fails validation leaves the stored record intact', () => {
+  const storage = createMMKV();
+  const store = new UserStore(storage);
+  store.updateRecord(notesRecord, () => ['first']);
+
+  expect(() => store.updateRecord(notesRecord, (notes) => [...notes, 2])).toThrow();
+  expect(new UserStore(storage).readRecord(notesRecord)).toEqual(['first']);
+});

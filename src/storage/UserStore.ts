@@ -17,7 +17,7 @@ export class UserStore {
   constructor(storage: MMKV) {
     this.storage = storage;
     this.deviceId = storage.getString(DEVICE_ID_KEY) ?? generateUuid();
-    storage.set(DEVICE_ID_KEY, this.deviceId);
+    if (!storage.contains(DEVICE_ID_KEY)) storage.set(DEVICE_ID_KEY, this.deviceId);
   }
 
   /** Returns the same reference until the record changes. */

@@ -11,11 +11,12 @@ export interface RecordDefinition<Value> {
 
 const envelopeSchema = z.object({ version: z.number().int().positive(), data: z.unknown() });
 
+/** Throws for invalid `data`, which would make the whole record unreadable at the next launch. */
 export function serializeRecord<Value>(
-  { migrations = [] }: RecordDefinition<Value>,
+  { schema, migrations = [] }: RecordDefinition<Value>,
   data: Value,
 ): string {
-  return JSON.stringify({ version: migrations.length + 1, data });
+  return JSON.stringify({ version: migrations.length + 1, data: schema.parse(data) });
 }
 
 /** Returns the value in its current version, or `undefined` when `json` is not a valid record. */

@@ -10,6 +10,7 @@ import {
   userEvent,
 } from '../../support';
 import { fillQuestionForm, QUESTION_FORM_URL, submitQuestion } from '../../support/help';
+import { profileRecord } from '@/features/profile';
 
 const PHONE_ERROR = /Введите номер из 11 цифр/;
 
@@ -78,7 +79,26 @@ describe('a second request', () => {
   });
 });
 
+test("a request with other contact details does not replace the profile's", async () => {
+  const profile = { name: 'Алексей Петров', phone: '79161234567' };
+  const { phone } = await launchWithFakeServer(QUESTION_FORM_URL, { profile });
+
+  await submitQuestion();
+
+  await screen.findByText('Обращение отправлено');
+  expect(phone.readRecord(profileRecord)).toMatchObject(profile);
+});
+
 describe('drafts', () => {
+  test('a draft from a link that repeats propertyId survives a relaunch', async () => {
+    const { phone } = await launchWithFakeServer(`${QUESTION_FORM_URL}&propertyId=a&propertyId=b`);
+    await enterText('Ваш вопрос', 'Начало');
+
+    await phone.launchApp('/help');
+
+    expect(await screen.findByText('Начало')).toBeVisible();
+  });
+
   test('a half-written form reopens from the list after the app is killed', async () => {
     const { phone } = await launchWithFakeServer(QUESTION_FORM_URL);
     await enterText('Ваш вопрос', 'Начало');

@@ -32,7 +32,8 @@ function createDraft(store: UserStore, { type, propertyId }: FormParams): Reques
     name: profile.name || newestDraft?.name || '',
     phone: profile.phone || newestDraft?.phone || '',
     text: '',
-    propertyId: propertyId || null,
+    // A link that repeats the parameter gives an array.
+    propertyId: propertyId ? String(propertyId) : null,
     updatedAt: new Date().toISOString(),
     isQueued: false,
     refusal: null,

@@ -30,7 +30,7 @@ export function useRequestForm(initialDraft: RequestDraft): RequestFormState {
   const store = useUserStore();
   const queue = useSendQueue();
   const showToast = useToast();
-  const { updateProfile } = useProfile();
+  const { profile, updateProfile } = useProfile();
   const [needsConsent] = useState(() => store.readRecord(consentedAtRecord) === null);
   const { id, type, name, phone, text, propertyId } = initialDraft;
 
@@ -68,7 +68,7 @@ export function useRequestForm(initialDraft: RequestDraft): RequestFormState {
   const submitForm = form.handleSubmit((values) => {
     if (isSubmitted(store, id)) return;
     submitDraft(store, id, values);
-    updateProfile({ name: values.name, phone: values.phone });
+    updateProfile({ name: profile.name || values.name, phone: profile.phone || values.phone });
     queue.flush();
     playSuccessHaptic();
     router.replace(getRequestHref(id));
