@@ -35,8 +35,10 @@ export function EmptyState({
           {message}
         </Text>
       </View>
-      {action && <Button {...action} variant="secondary" className="px-7" />}
-      {children}
+      <View className="items-center gap-1">
+        {action && <Button {...action} variant="secondary" className="px-7" />}
+        {children}
+      </View>
     </View>
   );
 }

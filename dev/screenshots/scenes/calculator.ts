@@ -105,7 +105,7 @@ export const scenes: Scene[] = [
     name: 'calculator-early-membership',
     path: RESULT_PATH,
     interact: (page) => fillDates(page, dates.birthDate, addCalendarYears(today, -2)),
-    scrollToText: 'Право на кредит',
+    scrollToText: 'Нужно доплатить',
   },
   {
     ...result,

@@ -124,6 +124,13 @@ export const scenes: Scene[] = [
     records: { profile },
     interact: (page) => pressButton(page, /^Бюджет:/),
   },
+  {
+    name: 'catalog-budget-too-low',
+    path: '/?ownFundsRub=0',
+    data,
+    records: { profile },
+    expectedText: 'Показать с этой доплатой',
+  },
   { name: 'catalog-budget-no-dates', path: '/', interact: (page) => pressButton(page, 'Бюджет') },
   {
     name: 'catalog-dates',

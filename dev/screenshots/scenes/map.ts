@@ -4,6 +4,8 @@ import { serveMapPages } from '../../mapProviders/serveMapPages';
 import { suppressMapTimeouts } from '../../mapProviders/suppressMapTimeouts';
 import type { Scene } from '../scene';
 
+const SOFTWARE_WEBGL_TIMEOUT_MS = 120_000;
+
 /** Opens the map of `regionName`, or of the whole catalog, and taps the marker named `markerName`. */
 async function openMap(page: Page, regionName?: string, markerName?: string): Promise<void> {
   if (regionName) {
@@ -19,6 +21,7 @@ async function openMap(page: Page, regionName?: string, markerName?: string): Pr
 const renderedMap = {
   path: '/',
   setUp: async (page, server) => {
+    page.setDefaultTimeout(SOFTWARE_WEBGL_TIMEOUT_MS);
     await suppressMapTimeouts(page);
     return serveMapPages(page, server.url);
   },

@@ -1,6 +1,6 @@
 export const more = {
   profile: {
-    prompt: 'Заполните один раз — подставим в расчёты и обращения',
+    prompt: 'Заполните один раз для\u00a0расчётов и обращений',
     membership: 'В НИС {{duration}}',
     underMonth: 'меньше месяца',
     estimate: '≈\u00a0{{amount}}',

@@ -1,5 +1,4 @@
-import { pressButton, screen } from '../../support';
-import { enterText } from '../../support/calculator';
+import { enterText, pressButton, screen } from '../../support';
 import { createCatalogPhone, lindenPark, participantProfile } from '../../support/catalog';
 import { profileRecord } from '@/features/profile';
 

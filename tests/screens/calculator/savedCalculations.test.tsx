@@ -73,7 +73,7 @@ test("a calculation shows how today's terms differ", async () => {
 test("recalculating opens its inputs in the calculator on today's terms", async () => {
   await launchWithSavedCalculation('/calculations/saved');
 
-  await pressButton('Пересчитать на сегодня');
+  await pressButton('Пересчитать');
 
   expect(await findOwnFunds('755 423 ₽')).toBeOnTheScreen();
 });

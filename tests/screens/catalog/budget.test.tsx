@@ -1,6 +1,5 @@
 import { enterText, pressButton, screen } from '../../support';
 import { profileRecord } from '@/features/profile';
-import { enterText } from '../../support/calculator';
 import {
   birchGrove,
   createCatalogPhone,
@@ -101,6 +100,17 @@ test('a link with zero own funds shows the properties that need none', async () 
   await launchAsParticipant('/?ownFundsRub=0');
 
   await expectCards([birchGrove]);
+});
+
+test('a budget below every price offers the own funds of the cheapest property', async () => {
+  const { phone } = await createCatalogPhone({ properties: [riverTower, lindenPark] });
+  phone.writeRecord(profileRecord, participantProfile);
+  await phone.launchApp('/?ownFundsRub=0');
+  await screen.findByText('Для самой доступной нужна доплата от 656 803 ₽.');
+
+  await pressButton('Показать с этой доплатой');
+
+  await expectCards([lindenPark]);
 });
 
 test('the budget can be turned off', async () => {

@@ -109,6 +109,15 @@ describe('drafts', () => {
     expect(await screen.findByLabelText('Ваш вопрос')).toHaveDisplayValue('Начало');
   });
 
+  test('opening the same topic again resumes its half-written form', async () => {
+    const { phone } = await launchWithFakeServer(QUESTION_FORM_URL);
+    await enterText('Ваш вопрос', 'Начало');
+
+    await phone.launchApp(QUESTION_FORM_URL);
+
+    expect(await screen.findByLabelText('Ваш вопрос')).toHaveDisplayValue('Начало');
+  });
+
   test('leaving a half-written form says where the draft is', async () => {
     await launchWithFakeServer(QUESTION_FORM_URL);
     await enterText('Ваш вопрос', 'Начало');

@@ -141,3 +141,14 @@ test('a result is not stored on the phone', async () => {
   );
   expect(values.join()).not.toContain('00012345');
 });
+
+test('an issued certificate leads to the steps of the purchase', async () => {
+  const certificate = { ...AGREEMENT, kind: 'certificate', number: '123456', state: 'dispatched' };
+  await launchWithFakeServer('/lookups/certificate', { lookups: [certificate] });
+  await enterText('Номер участника НИС', certificate.number);
+  await pressButton('Проверить');
+
+  await pressButton('Что делать дальше');
+
+  expect(screen).toHavePathname('/guides/mortgage');
+});

@@ -2,13 +2,10 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDuration } from '@/features/offers';
-import { MONTHS_PER_YEAR } from '@/lib/calendarDate';
-import { formatFullDate } from '@/lib/dateFormat';
-import { Card, ListGroup, ListRow, Notice, SectionTitle } from '@/ui';
+import { Card, ListGroup, ListRow, SectionTitle } from '@/ui';
 import type { Estimate } from '../estimate';
-import { getPendingEligibilityDate } from '../participant';
 import { useProfileDates } from '../useProfileDates';
+import { EligibilityNotice } from './EligibilityNotice';
 import { EstimateLinks } from './EstimateLinks';
 import { LimitExplanation } from './LimitExplanation';
 import { LoanTermsCard } from './LoanTermsCard';
@@ -35,26 +32,17 @@ export const EstimateDetails = memo(function EstimateDetails({
   const { t } = useTranslation();
   const { calculation, participant } = estimate;
   const profileDates = useProfileDates(calculation);
-  const eligibilityDate = getPendingEligibilityDate(participant);
-  const minMembershipMonths = participant.schemeParams.minMembershipYears * MONTHS_PER_YEAR;
 
   return (
     <>
-      {eligibilityDate !== null && (
-        <Notice
-          intent="warning"
-          icon="time"
-          title={t('calculator.result.eligibility.title', {
-            duration: formatDuration(t, minMembershipMonths),
-          })}
-          message={t('calculator.result.eligibility.message', {
-            date: formatFullDate(eligibilityDate),
-          })}
-        />
-      )}
       <ResultCard
         calculation={calculation}
-        explanation={<LimitExplanation estimate={estimate} />}
+        explanation={
+          <>
+            <EligibilityNotice participant={participant} />
+            <LimitExplanation estimate={estimate} />
+          </>
+        }
         savingsNote={<SavingsNote onEditSavings={onEditSavings} />}
       />
       {!profileDates.areSaved && (

@@ -1,30 +1,51 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmptyState, Text } from '@/ui';
-import type { CatalogCriteria } from '../catalogIndex';
+import { useAffordability } from '@/features/calculator';
+import { formatRubles } from '@/lib/numberFormat';
+import { Button, Card, EmptyState, Text, TextButton } from '@/ui';
+import { filterCatalog, type CatalogCriteria, type CatalogEntry } from '../catalogIndex';
 import type { CatalogFilters } from '../useCatalogFilters';
 
 interface NoMatchesProps {
   filters: CatalogFilters;
+  index: CatalogEntry[];
   /** Renders a card that fits over the map. */
   compact?: boolean;
 }
 
-function getLikelyCause({
-  searchQuery,
-  maxPriceRub,
-}: CatalogCriteria): 'search' | 'budget' | 'filters' {
-  if (searchQuery.trim() !== '') return 'search';
-  return maxPriceRub === null ? 'filters' : 'budget';
+/** Returns the own funds with which a property would match, or null if the budget is not the cause. */
+function useRequiredOwnFunds(index: CatalogEntry[], criteria: CatalogCriteria): number | null {
+  const affordability = useAffordability();
+  if (affordability === null || criteria.maxPriceRub === null) return null;
+  const properties = filterCatalog(index, { ...criteria, maxPriceRub: null });
+  if (properties.length === 0) return null;
+  return affordability.getOwnFunds(Math.min(...properties.map(({ priceFrom }) => priceFrom)));
 }
 
-export function NoMatches({ filters, compact = false }: NoMatchesProps): ReactNode {
+export function NoMatches({ filters, index, compact = false }: NoMatchesProps): ReactNode {
   const { t } = useTranslation();
+  const ownFundsRub = useRequiredOwnFunds(index, filters.criteria);
+  const hasSearchQuery = filters.criteria.searchQuery.trim() !== '';
   const title = t('catalog.noMatches.title');
-  const message = t(`catalog.noMatches.${getLikelyCause(filters.criteria)}`);
+  const message =
+    ownFundsRub === null
+      ? t(hasSearchQuery ? 'catalog.noMatches.search' : 'catalog.noMatches.filters')
+      : t('catalog.noMatches.budget', { amount: formatRubles(ownFundsRub) });
   const action = { label: t('catalog.noMatches.reset'), onPress: filters.resetFilters };
+  const raiseBudgetButton = ownFundsRub !== null && (
+    <TextButton
+      label={t('catalog.noMatches.raiseBudget')}
+      onPress={() => filters.setOwnFunds(ownFundsRub)}
+      className="self-center"
+    />
+  );
+
   if (!compact) {
-    return <EmptyState icon="search-outline" title={title} message={message} action={action} />;
+    return (
+      <EmptyState icon="search-outline" title={title} message={message} action={action}>
+        {raiseBudgetButton}
+      </EmptyState>
+    );
   }
   return (
     <Card>
@@ -35,6 +56,7 @@ export function NoMatches({ filters, compact = false }: NoMatchesProps): ReactNo
         {message}
       </Text>
       <Button {...action} variant="secondary" />
+      {raiseBudgetButton}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { PinMap } from '@/features/map';
 import { useRegion } from '@/features/regions';
 import { formatMillions } from '@/lib/numberFormat';
 import { useBottomInset } from '@/ui';
+import type { CatalogEntry } from '../catalogIndex';
 import type { Property } from '../queries';
 import type { CatalogFilters } from '../useCatalogFilters';
 import { MapSelection } from './MapSelection';
@@ -12,11 +13,17 @@ import { NoMatches } from './NoMatches';
 interface PropertyMapProps {
   properties: Property[];
   filters: CatalogFilters;
+  index: CatalogEntry[];
   onShowList: () => void;
 }
 
 /** Stays mounted when nothing matches, so that a filter change never reloads the map page. */
-export function PropertyMap({ properties, filters, onShowList }: PropertyMapProps): ReactNode {
+export function PropertyMap({
+  properties,
+  filters,
+  index,
+  onShowList,
+}: PropertyMapProps): ReactNode {
   const bottomInset = useBottomInset();
   const region = useRegion(filters.criteria.regionCode);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -53,7 +60,7 @@ export function PropertyMap({ properties, filters, onShowList }: PropertyMapProp
         onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
       >
         {properties.length === 0 ? (
-          <NoMatches compact filters={filters} />
+          <NoMatches compact filters={filters} index={index} />
         ) : (
           <MapSelection properties={properties.filter(({ id }) => selectedIds.includes(id))} />
         )}

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatPercent, formatRubles } from '@/lib/numberFormat';
 import { openExternalMaps } from '@/native/externalMaps';
 import type { ColorName } from '@/theme';
 import { Card, Text, TextButton, useToast } from '@/ui';
 import { formatCompletion, formatPriceFrom } from '../propertyFormat';
 import type { Property } from '../queries';
+
+/** The window width, at a font scale of 1, below which the facts take two columns. */
+const MIN_WIDTH_FOR_ONE_ROW = 340;
 
 /** The price, name, address and key facts at the top of the property screen. */
 export function PropertyOverview({ property }: { property: Property }): ReactNode {
@@ -70,8 +73,10 @@ function Fact({
   value: string;
   tone?: ColorName;
 }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const className = width / fontScale >= MIN_WIDTH_FOR_ONE_ROW ? 'grow' : 'grow basis-2/5';
   return (
-    <View accessible accessibilityLabel={`${label}: ${value}`} className="grow">
+    <View accessible accessibilityLabel={`${label}: ${value}`} className={className}>
       <Text variant="caption" tone="onSurfaceSubtle">
         {label}
       </Text>

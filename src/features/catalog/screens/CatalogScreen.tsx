@@ -33,6 +33,7 @@ export function CatalogScreen(): ReactNode {
         <PropertyMap
           properties={properties}
           filters={filters}
+          index={index}
           onShowList={() => setViewMode('list')}
         />
       );
@@ -42,7 +43,11 @@ export function CatalogScreen(): ReactNode {
       <ScrollBody>
         <QueryContent query={propertiesQuery} skeleton={<PropertyCardsSkeleton />}>
           {(catalog) =>
-            catalog.length === 0 ? <EmptyCatalogState /> : <NoMatches filters={filters} />
+            catalog.length === 0 ? (
+              <EmptyCatalogState />
+            ) : (
+              <NoMatches filters={filters} index={index} />
+            )
           }
         </QueryContent>
       </ScrollBody>

@@ -15,11 +15,22 @@ export function RequestFormScreen(): ReactNode {
   const params = useLocalSearchParams<FormParams>();
   const store = useUserStore();
   const [initialDraft] = useState(
-    () => findItem(store, requestDraftsRecord, params.draftId) ?? createDraft(store, params),
+    () =>
+      findItem(store, requestDraftsRecord, params.draftId) ?? resumeOrCreateDraft(store, params),
   );
 
   if (initialDraft.isQueued) return <Redirect href={getRequestHref(initialDraft.id)} />;
   return <RequestForm initialDraft={initialDraft} />;
+}
+
+/** Returns the half-written draft of the same type and property, or else a new one. */
+function resumeOrCreateDraft(store: UserStore, params: FormParams): RequestDraft {
+  const newDraft = createDraft(store, params);
+  const unfinishedDraft = store
+    .readRecord(requestDraftsRecord)
+    .filter(({ isQueued }) => !isQueued)
+    .find(({ type, propertyId }) => type === newDraft.type && propertyId === newDraft.propertyId);
+  return unfinishedDraft ?? newDraft;
 }
 
 /** Takes the name and the phone from the profile, or else from the newest draft. */

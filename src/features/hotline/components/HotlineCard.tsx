@@ -7,7 +7,7 @@ import { copyText } from '@/native/clipboard';
 import { openDialer } from '@/native/dialer';
 import { Button, Icon, Sheet, SpringPressable, Text, useToast } from '@/ui';
 
-/** In a narrower window, enlarged text would not fit beside the call button. */
+/** In a narrower window, enlarged text would truncate the number. */
 const MIN_WIDTH_FOR_LARGE_NUMBER = 390;
 
 /** Opens the dialer with the hotline's number, or shows the number when no call starts. */
@@ -72,7 +72,13 @@ export function HotlineCard(): ReactNode {
         footer={<Button icon="copy-outline" label={t('hotline.copy')} onPress={copyPhone} />}
       >
         <View className="items-center rounded-card bg-surface-variant px-3 py-5">
-          <Text variant="headline" selectable numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant={isNarrow ? 'title' : 'headline'}
+            weight="bold"
+            selectable
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {phoneText}
           </Text>
         </View>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod/v3';
 import { LOOKUP_NUMBER_FORMATS, LookupNumberField, useProfile } from '@/features/profile';
-import { Button, Card, FormBody, Screen, StackHeader, useToast } from '@/ui';
+import { ActionBar, Button, Card, FormBody, Screen, StackHeader, useToast } from '@/ui';
 import { LookupOutcome } from '../components/LookupOutcome';
 import { LookupPreviewCard } from '../components/LookupPreviewCard';
 import { useLookupQuery, type LookupKind } from '../queries';
@@ -56,13 +56,8 @@ function LookupScreen({ kind }: { kind: LookupKind }): ReactNode {
     showToast(t('lookups.saved'));
   }
 
-  const saveButton = submittedNumber !== savedNumber && (
-    <Button
-      variant="secondary"
-      label={savedNumber === null ? t('lookups.save') : t('lookups.replace')}
-      onPress={saveNumber}
-    />
-  );
+  // A failed lookup counts too, because the user will repeat it later.
+  const canSaveNumber = query.isFetched && submittedNumber !== savedNumber;
 
   return (
     <Screen>
@@ -82,9 +77,18 @@ function LookupScreen({ kind }: { kind: LookupKind }): ReactNode {
         {submittedNumber === null ? (
           <LookupPreviewCard kind={kind} />
         ) : (
-          <LookupOutcome query={query} saveButton={saveButton} />
+          <LookupOutcome query={query} />
         )}
       </FormBody>
+      {canSaveNumber && (
+        <ActionBar>
+          <Button
+            variant="secondary"
+            label={t(savedNumber === null ? 'lookups.save' : 'lookups.replace')}
+            onPress={saveNumber}
+          />
+        </ActionBar>
+      )}
     </Screen>
   );
 }

@@ -23,6 +23,7 @@ export function NewsListScreen(): ReactNode {
             icon="newspaper-outline"
             title={t('news.empty.title')}
             message={t('news.empty.message')}
+            action={{ label: t('network.refresh'), onPress: pullToRefresh.onRefresh }}
           />
         </ScrollBody>
       );

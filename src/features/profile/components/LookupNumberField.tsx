@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { MAX_LOOKUP_NUMBER_LENGTH, MIN_LOOKUP_NUMBER_LENGTH } from '@/lib/fieldSchemas';
 import { TextField, type TextFieldProps } from '@/ui';
 import { LOOKUP_NUMBER_FORMATS, type LookupNumberName } from '../lookupNumberFormats';
+
+/** The window width, at a font scale of 1, in which 20 digits fit beside the clear button. */
+const MIN_WIDTH_FOR_CLEAR_BUTTON = 330;
 
 type LookupNumberFieldProps = Omit<TextFieldProps, 'label' | 'hint' | 'error'> & {
   name: LookupNumberName;
@@ -15,6 +19,7 @@ export function LookupNumberField({
   ...fieldProps
 }: LookupNumberFieldProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
 
   function getErrorText(): string | undefined {
     if (errorCode === undefined) return undefined;
@@ -36,7 +41,7 @@ export function LookupNumberField({
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
-      clearable
+      clearable={width / fontScale >= MIN_WIDTH_FOR_CLEAR_BUTTON}
       {...fieldProps}
     />
   );

@@ -27,10 +27,10 @@ export function DeleteDraftButton({ draftId }: { draftId: string }): ReactNode {
       {(openSheet) => (
         <IconButton
           icon="trash-outline"
+          variant="surface"
           tone="onSurfaceVariant"
           label={t('help.form.deleteDraft.label')}
           onPress={openSheet}
-          className="-mr-2.5"
         />
       )}
     </ConfirmedAction>
