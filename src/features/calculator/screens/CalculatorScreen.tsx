@@ -54,7 +54,7 @@ export function CalculatorScreen(): ReactNode {
   const editSavings = useCallback(() => {
     setAreRefinementsExpanded(true);
     requestAnimationFrame(() => savingsInputRef.current?.focus());
-  }, []);
+  }, [setAreRefinementsExpanded]);
 
   return (
     <Screen>
