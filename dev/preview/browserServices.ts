@@ -7,10 +7,15 @@ import { browserAttachmentFiles } from '../standIns/browserAttachmentFiles';
 import { IframeMapHost } from '../standIns/IframeMapHost';
 import { getPreviewOverrides } from './overrides';
 
+/** On a phone, a multiline input grows with its text and a switch's thumb keeps its color. */
+const PHONE_STYLES = `<style>
+  textarea { field-sizing: content }
+  div:has(+ [role=switch]) { background-color: white !important }
+</style>`;
+
 /** Stand-ins for the parts of a phone that a browser lacks. */
 export function createBrowserServices(config: AppConfig): Services {
-  // A multiline input grows with its text on a phone, whereas a textarea has two fixed rows.
-  document.head.insertAdjacentHTML('beforeend', '<style>textarea{field-sizing:content}</style>');
+  document.head.insertAdjacentHTML('beforeend', PHONE_STYLES);
   // A browser always reports a font scale of 1, and some layouts depend on it.
   Dimensions.addEventListener('change', (dimensions) => {
     dimensions.window.fontScale = getPreviewOverrides().fontScale ?? 1;

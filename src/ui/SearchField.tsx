@@ -42,7 +42,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        className="flex-1 self-stretch p-2"
+        className="flex-1 self-stretch py-2 pl-2 pr-1"
       />
       {value !== '' && (
         <IconButton

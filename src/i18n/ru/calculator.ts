@@ -20,7 +20,7 @@ const form = {
   knownSavingsPlaceholder: 'Если знаете',
   knownSavingsHint: 'Остаток на вашем накопительном счёте',
   knownSavingsDateHint: 'Указана {{date}}',
-  knownSavingsRequiredHint: 'Нужна для повторной покупки. Если накоплений нет, укажите 0',
+  knownSavingsRequiredHint: 'Нужна для повторной покупки. Если накоплений нет, укажите\u00A00',
   knownSavingsErrors: {
     invalid_format: 'Введите сумму цифрами',
     out_of_range: 'Укажите сумму не больше {{max}}',

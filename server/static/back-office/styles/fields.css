@@ -17,6 +17,7 @@
 
 ::placeholder {
   color: var(--on-surface-subtle);
+  text-overflow: ellipsis;
 }
 
 textarea {

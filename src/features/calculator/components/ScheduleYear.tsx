@@ -8,9 +8,9 @@ import type { Payment, PaymentYear } from '../paymentSchedule';
 
 const COLUMN_CLASS_NAMES = [
   'w-[17%]',
-  'w-[25%] text-right',
+  'w-[24%] text-right',
   'w-[28%] text-right',
-  'w-[30%] text-right',
+  'w-[31%] text-right',
 ];
 
 function TableCells({ cells, ...textProps }: TextProps & { cells: string[] }): ReactNode {
