@@ -77,7 +77,7 @@ pub async fn migrate_database(database_url: &str) -> anyhow::Result<()> {
     Ok(connection.close().await?)
 }
 
-/// Whether `error` is an outage or a conflict that a retry can outlast, rather than a defect.
+/// Whether `error` is an outage or a conflict after which a retry can succeed, rather than a defect.
 pub fn is_transient_error(error: &sqlx::Error) -> bool {
     use sqlx::Error::{Io, PoolClosed, PoolTimedOut, Protocol, Tls};
     // Connection exception, unknown database, transaction rollback, insufficient resources,

@@ -1,4 +1,4 @@
-//! The cache's keys and the query behind each.
+//! The cache's keys and the query of each.
 
 use anyhow::Context;
 use serde::Serialize;

@@ -19,7 +19,7 @@ use crate::settings::FileStoreSettings;
 const DEFAULT_DIRECTORY: &str = "data/files";
 /// The directory holds users' documents, so other accounts on the host get no access.
 const DIRECTORY_MODE: u32 = 0o700;
-/// The library's default of three minutes would outlast the app's 15-second timeout.
+/// The library's default of three minutes would exceed the app's 15-second timeout.
 const S3_RETRY_TIMEOUT: Duration = Duration::from_secs(5);
 const S3_MAX_RETRIES: usize = 2;
 

@@ -9,7 +9,7 @@ use uuid::Uuid;
 
 use crate::error::{Error, Result};
 
-pub const DEVICE_ID_HEADER: HeaderName = HeaderName::from_static("x-device-id");
+const DEVICE_ID_HEADER: HeaderName = HeaderName::from_static("x-device-id");
 
 /// The `X-Device-Id` header. Extract `Option<DeviceId>` where the header may be absent.
 #[derive(Clone, Copy, PartialEq, Eq, Hash)]

@@ -11,4 +11,4 @@ pub use client_address::ClientAddress;
 pub use device_id::DeviceId;
 pub use extract::{Json, Path, Query, RawBody, deserialize_empty_as_none};
 pub use handler_timeout::{HANDLER_TIMEOUT, limit_handler_time};
-pub use rate_limit::{ClientRateLimiter, KeyedRateLimiter, RateLimits};
+pub use rate_limit::RateLimits;

@@ -46,7 +46,7 @@ enum DeviceKey {
 }
 
 impl ClientRateLimiter {
-    pub fn new(device_quota: Quota, address_quota: Quota) -> Self {
+    fn new(device_quota: Quota, address_quota: Quota) -> Self {
         Self {
             devices: KeyedRateLimiter::new(device_quota),
             addresses: KeyedRateLimiter::new(address_quota),
@@ -62,13 +62,13 @@ impl ClientRateLimiter {
 }
 
 /// One quota per key. Keys whose quota has replenished are evicted, which bounds memory.
-pub struct KeyedRateLimiter<K: Clone + Eq + Hash> {
+struct KeyedRateLimiter<K: Clone + Eq + Hash> {
     limiter: DefaultKeyedRateLimiter<K>,
     check_count: AtomicUsize,
 }
 
 impl<K: Clone + Eq + Hash> KeyedRateLimiter<K> {
-    pub fn new(quota: Quota) -> Self {
+    fn new(quota: Quota) -> Self {
         Self {
             limiter: DefaultKeyedRateLimiter::keyed(quota),
             check_count: AtomicUsize::new(0),
@@ -76,7 +76,7 @@ impl<K: Clone + Eq + Hash> KeyedRateLimiter<K> {
     }
 
     /// Counts one call for `key`, or returns [`Error::RateLimited`].
-    pub fn check_key(&self, key: &K) -> Result<()> {
+    fn check_key(&self, key: &K) -> Result<()> {
         if self
             .check_count
             .fetch_add(1, Ordering::Relaxed)

@@ -2,8 +2,8 @@
 
 use super::CellError;
 
-const RUBLE_UNITS: &[&str] = &["₽", "руб.", "руб", "р."];
-const MONTH_UNITS: &[&str] = &["мес.", "мес"];
+const RUBLE_UNITS: &[&str] = &["₽", "руб.", "руб", "рублей", "р."];
+const MONTH_UNITS: &[&str] = &["мес.", "мес", "месяцев"];
 
 /// Parses a number too small to have thousands separators, so a comma is its decimal mark.
 pub fn parse_decimal(text: &str) -> Result<f64, CellError> {
@@ -36,9 +36,9 @@ pub fn parse_month_count(text: &str) -> Result<i32, CellError> {
     }
 }
 
-/// Removes all white space and one of `units` from the end.
+/// Removes all white space and one of `units`, in any letter case, from the end.
 pub fn remove_unit(text: &str, units: &[&str]) -> String {
-    let text: String = text.split_whitespace().collect();
+    let text: String = text.to_lowercase().split_whitespace().collect();
     units
         .iter()
         .find_map(|unit| text.strip_suffix(unit))
@@ -79,6 +79,13 @@ pub fn has_only_digits(text: &str) -> bool {
 #[cfg(test)]
 mod tests {
     use super::*;
+
+    #[test]
+    fn accepts_a_unit_in_any_letter_case() {
+        for text in ["2 200 000 Руб.", "2 200 000 РУБ", "2 200 000 рублей"] {
+            assert_eq!(parse_rubles(text), Ok(2_200_000), "{text}");
+        }
+    }
 
     #[test]
     fn parses_every_spelling_of_an_amount() {

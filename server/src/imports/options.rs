@@ -6,7 +6,7 @@ use super::CellError;
 use super::text::to_match_key;
 
 pub struct OptionParser<T> {
-    /// Keyed by match key and by each spelling seen so far, which spares normalizing every cell.
+    /// Keyed by match key and by each spelling seen so far, which avoids normalizing every cell.
     values: HashMap<String, T>,
     labels: Vec<&'static str>,
 }

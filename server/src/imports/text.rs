@@ -8,12 +8,13 @@ use unicode_normalization::UnicodeNormalization;
 
 use super::Rejection;
 
-/// Detection is far slower than decoding, so it reads only a prefix.
+/// Detection is far slower than decoding, so it reads only this far past the leading ASCII.
 const DETECTION_PREFIX_BYTES: usize = 64 * 1024;
 const DECODING_CHUNK_BYTES: usize = 64 * 1024;
 
 pub fn decode_text(bytes: &[u8]) -> Result<Cow<'_, str>, Rejection> {
-    let prefix = &bytes[..bytes.len().min(DETECTION_PREFIX_BYTES)];
+    let prefix_length = Encoding::ascii_valid_up_to(bytes) + DETECTION_PREFIX_BYTES;
+    let prefix = &bytes[..bytes.len().min(prefix_length)];
     let mut detector = EncodingDetector::new(Iso2022JpDetection::Deny);
     detector.feed(prefix, prefix.len() == bytes.len());
     let encoding = detector.guess(Some(b"ru"), Utf8Detection::Allow);
@@ -57,6 +58,14 @@ mod tests {
     fn decodes_windows_1251() {
         let (bytes, _, _) = encoding_rs::WINDOWS_1251.encode(TEXT);
         assert_eq!(decode_text(&bytes).unwrap(), TEXT);
+    }
+
+    #[test]
+    fn decodes_windows_1251_after_a_long_run_of_ascii() {
+        let text = "1;2\n".repeat(DETECTION_PREFIX_BYTES) + TEXT;
+        let (bytes, _, _) = encoding_rs::WINDOWS_1251.encode(&text);
+
+        assert!(decode_text(&bytes).unwrap().ends_with(TEXT));
     }
 
     #[test]

@@ -51,10 +51,9 @@ async fn an_unreachable_database_is_one_line_without_the_password() {
 #[tokio::test]
 async fn serve_refuses_a_database_with_pending_migrations() {
     let server = TestServer::start().await;
-    sqlx::query("DROP TABLE _sqlx_migrations")
-        .execute(&server.state.pool)
-        .await
-        .unwrap();
+    server
+        .execute_statement("DROP TABLE _sqlx_migrations")
+        .await;
 
     assert_eq!(
         capture_serve_error(&server, &[]).await,

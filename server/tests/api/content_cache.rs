@@ -150,16 +150,10 @@ async fn serves_the_previous_body_while_a_rebuild_is_blocked() {
         .execute(&mut *transaction)
         .await
         .unwrap();
-    sqlx::query("UPDATE content_versions SET catalog = 0")
-        .execute(pool)
-        .await
-        .unwrap();
-    wait_until(async || {
-        let query = "SELECT EXISTS (SELECT FROM pg_stat_activity
-            WHERE datname = current_database() AND wait_event_type = 'Lock')";
-        sqlx::query_scalar(query).fetch_one(pool).await.unwrap()
-    })
-    .await;
+    server
+        .execute_statement("UPDATE content_versions SET catalog = 0")
+        .await;
+    wait_until(async || server.count_blocked_queries().await > 0).await;
 
     let response = client.get("/properties").await;
 

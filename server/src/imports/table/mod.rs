@@ -10,17 +10,17 @@ mod xlsx_rows;
 
 use csv::StringRecord;
 
-use self::csv_rows::is_filled;
-pub use self::header::Column;
-use self::header::{Header, has_only_units};
-pub use self::row::Row;
-pub use self::template::{TemplateFormat, create_template};
-use self::xlsx_rows::Workbook;
 use super::text::decode_text;
 use super::{MAX_ROW_COUNT, Rejection, RowErrors};
+use csv_rows::is_filled;
+pub use header::Column;
+use header::{Header, has_only_units};
+pub use row::Row;
+pub use template::{TemplateFormat, create_template};
+use xlsx_rows::Workbook;
 
 pub const MAX_COLUMN_COUNT: usize = 200;
-const TOTAL_ROW_LABELS: [&str; 5] = ["Итого", "ИТОГО", "Всего", "ВСЕГО", "Total"];
+const TOTAL_ROW_LABELS: [&str; 3] = ["итого", "всего", "total"];
 
 pub struct Table<T> {
     pub records: Vec<T>,
@@ -140,5 +140,10 @@ fn parse_rows<T>(
 /// Excludes blank rows and a row of totals.
 fn is_data_row(cells: &StringRecord) -> bool {
     let first_cell = cells.iter().find(|cell| is_filled(cell));
-    first_cell.is_some_and(|cell| !TOTAL_ROW_LABELS.contains(&cell.trim_matches([' ', ':'])))
+    first_cell.is_some_and(|cell| !is_total_label(cell))
+}
+
+fn is_total_label(cell: &str) -> bool {
+    let label = cell.trim_matches([' ', ':']).to_lowercase();
+    TOTAL_ROW_LABELS.contains(&label.as_str())
 }

@@ -15,6 +15,8 @@ const MAX_DECOMPRESSED_BYTES: u128 = 500 * 1024 * 1024;
 
 /// Spreadsheet programs keep 15 significant digits of a number.
 const SMALLEST_ROUNDED_NUMBER: f64 = 1e15;
+/// Excel's own limit on the length of a format code.
+const MAX_PADDED_WIDTH: usize = 255;
 
 pub struct Workbook<'a>(Xlsx<Cursor<&'a [u8]>>);
 
@@ -129,7 +131,8 @@ fn format_number(number: f64, format_code: &str) -> String {
         // Rounding removes the binary error of the multiplication: 0.179 * 100 is not 17.9.
         format!("{}%", (number * 1e10).round() / 1e8)
     } else if format_code.bytes().all(|byte| byte == b'0') {
-        format!("{number:0width$}", width = format_code.len())
+        let width = format_code.len().min(MAX_PADDED_WIDTH);
+        format!("{number:0width$}")
     } else {
         number.to_string()
     }
@@ -159,6 +162,11 @@ mod tests {
     #[test]
     fn zero_padded_format_keeps_leading_zeros() {
         assert_eq!(format_number(12345.0, "00000000"), "00012345");
+    }
+
+    #[test]
+    fn padding_is_bounded() {
+        assert_eq!(format_number(1.0, &"0".repeat(100_000)).len(), 255);
     }
 
     #[test]

@@ -98,10 +98,9 @@ async fn an_edit_takes_an_offer_over_from_the_daily_job() {
     server
         .import_content(json!({ "bankOffers": [create_bank_offer(json!({}))] }))
         .await;
-    sqlx::query("UPDATE bank_offers SET origin = 'daily_job'")
-        .execute(&server.state.pool)
-        .await
-        .unwrap();
+    server
+        .execute_statement("UPDATE bank_offers SET origin = 'daily_job'")
+        .await;
 
     specialist
         .submit_editor("/back-office/offers/redut/edit", &[("ratePct", "17")])

@@ -119,9 +119,11 @@ async fn an_expired_session_is_refused() {
     let server = TestServer::start().await;
     let specialist = server.sign_in_specialist().await;
 
-    let query =
-        sqlx::query("UPDATE specialist_sessions SET expires_at = expires_at - interval '12 hours'");
-    query.execute(&server.state.pool).await.unwrap();
+    server
+        .execute_statement(
+            "UPDATE specialist_sessions SET expires_at = expires_at - interval '12 hours'",
+        )
+        .await;
 
     assert!(!specialist.is_signed_in().await);
 }
@@ -195,10 +197,11 @@ async fn the_block_ends_after_fifteen_minutes() {
         specialist.sign_in(&specialist.login, "wrong").await;
     }
 
-    let query = sqlx::query(
-        "UPDATE sign_in_attempts SET attempted_at = attempted_at - interval '15 minutes'",
-    );
-    query.execute(&server.state.pool).await.unwrap();
+    server
+        .execute_statement(
+            "UPDATE sign_in_attempts SET attempted_at = attempted_at - interval '15 minutes'",
+        )
+        .await;
 
     assert_eq!(
         specialist

@@ -31,19 +31,11 @@ async fn stall_whole_pool() -> (TestServer, Vec<TestResponse>) {
     let device = server.create_device();
     let requests = join_all((0..POOL_SIZE).map(|_| device.get("/lookups/agreement/123456")));
     let (responses, ()) = tokio::join!(tokio::time::timeout(APP_TIMEOUT, requests), async {
-        wait_until(async || count_blocked_queries(&direct).await == POOL_SIZE).await;
+        wait_until(async || direct.count_blocked_queries().await == POOL_SIZE).await;
         proxy.stall_open_connections();
         lock.rollback().await.unwrap();
     });
     (server, responses.expect("no response within APP_TIMEOUT"))
-}
-
-async fn count_blocked_queries(server: &TestServer) -> i64 {
-    let query = sqlx::query_scalar(
-        "SELECT count(*) FROM pg_stat_activity
-         WHERE datname = current_database() AND wait_event_type = 'Lock'",
-    );
-    query.fetch_one(&server.state.pool).await.unwrap()
 }
 
 #[tokio::test]

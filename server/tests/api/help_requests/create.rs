@@ -105,10 +105,9 @@ async fn names_a_property_before_and_after_its_withdrawal() {
     let earlier = server
         .submit_request_with(json!({"propertyId": "pine"}))
         .await;
-    sqlx::query("UPDATE properties SET status = 'withdrawn'")
-        .execute(&server.state.pool)
-        .await
-        .unwrap();
+    server
+        .execute_statement("UPDATE properties SET status = 'withdrawn'")
+        .await;
     let later = server
         .submit_request_with(json!({"propertyId": "pine"}))
         .await;

@@ -4,13 +4,6 @@ use uuid::Uuid;
 
 use crate::support::{PDF_CONTENT, TestServer, count_rows, wait_until};
 
-async fn execute_statement(server: &TestServer, statement: &'static str) {
-    sqlx::query(statement)
-        .execute(&server.state.pool)
-        .await
-        .unwrap();
-}
-
 async fn count_files_after_deletions(server: &TestServer) -> usize {
     wait_until(async || count_rows(&server.state.pool, "attachment_file_deletions").await == 0)
         .await;
@@ -32,7 +25,7 @@ async fn deleting_a_request_deletes_its_files_and_uploads() {
 }
 
 #[tokio::test]
-async fn file_deletion_outlasts_a_file_store_outage() {
+async fn file_deletion_is_retried_after_a_file_store_outage() {
     let server = TestServer::start().await;
     let request = server.submit_request().await;
     request.send_file().await;
@@ -44,11 +37,9 @@ async fn file_deletion_outlasts_a_file_store_outage() {
         .await
         .unwrap();
     server.get_attachment_store().end_outage();
-    execute_statement(
-        &server,
-        "UPDATE attachment_file_deletions SET due_at = now()",
-    )
-    .await;
+    server
+        .execute_statement("UPDATE attachment_file_deletions SET due_at = now()")
+        .await;
 
     assert_eq!(count_files_after_deletions(&server).await, 0);
 }
@@ -57,7 +48,9 @@ async fn file_deletion_outlasts_a_file_store_outage() {
 async fn file_of_an_upload_whose_row_was_not_stored_is_deleted() {
     let server = TestServer::start().await;
     let request = server.submit_request().await;
-    execute_statement(&server, "ALTER TABLE attachments ADD CHECK (false)").await;
+    server
+        .execute_statement("ALTER TABLE attachments ADD CHECK (false)")
+        .await;
     assert_eq!(
         request
             .upload_file(Uuid::new_v4(), PDF_CONTENT)
@@ -66,11 +59,9 @@ async fn file_of_an_upload_whose_row_was_not_stored_is_deleted() {
         500
     );
 
-    execute_statement(
-        &server,
-        "UPDATE attachment_file_deletions SET due_at = now()",
-    )
-    .await;
+    server
+        .execute_statement("UPDATE attachment_file_deletions SET due_at = now()")
+        .await;
 
     assert_eq!(count_files_after_deletions(&server).await, 0);
 }
@@ -82,11 +73,9 @@ async fn only_unreferenced_uploads_older_than_a_day_are_purged() {
     let (referenced_id, old_id, recent_id) =
         (request.send_file().await, Uuid::new_v4(), Uuid::new_v4());
     request.upload_file(old_id, PDF_CONTENT).await;
-    execute_statement(
-        &server,
-        "UPDATE attachments SET uploaded_at = now() - interval '25 hours'",
-    )
-    .await;
+    server
+        .execute_statement("UPDATE attachments SET uploaded_at = now() - interval '25 hours'")
+        .await;
     request.upload_file(recent_id, PDF_CONTENT).await;
 
     expire_files(&server.state.pool, 180).await.unwrap();
@@ -103,11 +92,9 @@ async fn files_are_kept_within_the_retention_period() {
     let request = server.submit_request().await;
     request.send_file().await;
     request.close().await;
-    execute_statement(
-        &server,
-        "UPDATE help_requests SET ended_at = now() - interval '179 days'",
-    )
-    .await;
+    server
+        .execute_statement("UPDATE help_requests SET ended_at = now() - interval '179 days'")
+        .await;
 
     expire_files(&server.state.pool, 180).await.unwrap();
 
@@ -120,11 +107,9 @@ async fn expiry_deletes_the_file_and_keeps_its_name_in_the_conversation() {
     let request = server.submit_request().await;
     let id = request.send_file().await;
     request.close().await;
-    execute_statement(
-        &server,
-        "UPDATE help_requests SET ended_at = now() - interval '181 days'",
-    )
-    .await;
+    server
+        .execute_statement("UPDATE help_requests SET ended_at = now() - interval '181 days'")
+        .await;
 
     expire_files(&server.state.pool, 180).await.unwrap();
 
@@ -144,11 +129,9 @@ async fn ended_request_states_when_its_files_expire() {
     let server = TestServer::start_with(&[("FILE_RETENTION_DAYS", "30")]).await;
     let request = server.submit_request().await;
     request.close().await;
-    execute_statement(
-        &server,
-        "UPDATE help_requests SET ended_at = '2027-01-05T09:00:00Z'",
-    )
-    .await;
+    server
+        .execute_statement("UPDATE help_requests SET ended_at = '2027-01-05T09:00:00Z'")
+        .await;
 
     assert_eq!(
         request.fetch().await["filesExpireAt"],

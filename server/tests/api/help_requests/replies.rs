@@ -90,13 +90,12 @@ async fn retry_of_a_stored_reply_succeeds_after_the_request_has_ended() {
 async fn request_takes_500_replies_from_the_user() {
     let server = TestServer::start().await;
     let request = server.submit_request().await;
-    sqlx::query(
-        "INSERT INTO replies (help_request_id, id, text)
+    server
+        .execute_statement(
+            "INSERT INTO replies (help_request_id, id, text)
          SELECT id, gen_random_uuid(), 'Вопрос' FROM help_requests, generate_series(1, 499)",
-    )
-    .execute(&server.state.pool)
-    .await
-    .unwrap();
+        )
+        .await;
 
     let last = request.post_reply(json!({"text": "Вопрос"})).await;
     let refused = request.post_reply(json!({"text": "Вопрос"})).await;

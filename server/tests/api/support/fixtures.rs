@@ -79,7 +79,7 @@ pub fn encode_png(image: &DynamicImage) -> Vec<u8> {
     file.into_inner()
 }
 
-fn merge_fields(mut defaults: Value, overrides: Value) -> Value {
+pub(super) fn merge_fields(mut defaults: Value, overrides: Value) -> Value {
     for (field, value) in overrides.as_object().unwrap() {
         defaults[field] = value.clone();
     }

@@ -5,23 +5,21 @@ use reqwest::Method;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
+use super::fixtures::merge_fields;
 use super::{TestClient, TestResponse, TestServer};
 
 pub const PDF_CONTENT: &[u8] = b"%PDF-1.7\nattachment content";
 
 /// Returns a valid `NewHelpRequest` with a new `id` and the fields of `overrides`.
 pub fn create_request_body(overrides: Value) -> Value {
-    let mut body = json!({
+    let defaults = json!({
         "id": Uuid::new_v4(),
         "type": "lawyer",
         "name": "Алексей Петров",
         "phone": "79001234567",
         "text": "Можно ли использовать накопления после увольнения?",
     });
-    body.as_object_mut()
-        .unwrap()
-        .extend(overrides.as_object().unwrap().clone());
-    body
+    merge_fields(defaults, overrides)
 }
 
 /// A stored help request and the device that owns it.

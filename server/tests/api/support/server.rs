@@ -82,6 +82,22 @@ impl TestServer {
         path
     }
 
+    pub async fn execute_statement(&self, statement: &'static str) {
+        sqlx::query(statement)
+            .execute(&self.state.pool)
+            .await
+            .unwrap();
+    }
+
+    /// Counts the queries on this server's database that wait for a lock.
+    pub async fn count_blocked_queries(&self) -> i64 {
+        let query = sqlx::query_scalar(
+            "SELECT count(*) FROM pg_stat_activity
+             WHERE datname = current_database() AND wait_event_type = 'Lock'",
+        );
+        query.fetch_one(&self.state.pool).await.unwrap()
+    }
+
     /// Loads `content` as `import content` does. Photo paths are relative to `self.directory`.
     pub async fn import_content(&self, content: Value) {
         import_content(
