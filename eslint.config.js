@@ -73,6 +73,14 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones] }],
       'no-restricted-globals': ['error', '__DEV__', 'Intl'],
       'no-restricted-imports': ['error', { paths: [...barrelImports, routerHookImport] }],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'A double tap would open the screen twice; use navigate.',
+        },
+      ],
       'no-restricted-syntax': [
         'error',
         {

@@ -6,7 +6,7 @@ import { createNews } from './news';
 import { createProperties } from './properties';
 
 /** The JSON of `import content`. Photos are absolute paths of files in `renders/`. */
-export interface DemoContent {
+interface DemoContent {
   properties: Schemas['Property'][];
   bankOffers: Schemas['BankOffer'][];
   schemeParams: Schemas['SchemeParams'][];

@@ -22,7 +22,7 @@ const CORS_HEADERS = {
   'Access-Control-Allow-Methods': '*',
 };
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   /** With the query string, if there is one. */
   path: string;

@@ -5,18 +5,18 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
-export interface ReceivedMessage {
+interface ReceivedMessage {
   subject: string;
   text: string;
 }
 
-export interface SmtpReceiverOptions {
+interface SmtpReceiverOptions {
   /** The loopback port to bind; 0 selects a free one. */
   port: number;
   onMessage: (message: ReceivedMessage) => void;
 }
 
-export interface SmtpReceiver {
+interface SmtpReceiver {
   /** The value for the server's SMTP_URL setting. */
   url: string;
   port: number;

@@ -12,7 +12,7 @@ export interface MemoryFile {
 }
 
 /** The parts that differ between the browser preview and a test. */
-export interface FileHost {
+interface FileHost {
   selectFiles: (source: AttachmentSource) => Promise<MemoryFile[]>;
   createUri: (file: MemoryFile) => string;
   openFile: (file: MemoryFile) => void;

@@ -14,7 +14,7 @@ type Problem = z.infer<typeof problemSchema>;
  * - `server`: a 5xx, or an error response without our problem code, such as a proxy's 404.
  * - `refused`: a 4xx from our server; `code` holds the reason.
  */
-export type ApiErrorKind = 'unreachable' | 'server' | 'refused';
+type ApiErrorKind = 'unreachable' | 'server' | 'refused';
 
 export class ApiError extends Error {
   readonly kind: ApiErrorKind;

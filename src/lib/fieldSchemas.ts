@@ -4,8 +4,7 @@ import { normalizePhone } from './phone';
 import { countCodePoints, normalizeText } from './text';
 
 /** The API's field error codes. Each schema here reports one of them as its issue message. */
-export type FieldErrorCode =
-  'required' | 'too_short' | 'too_long' | 'invalid_format' | 'out_of_range';
+type FieldErrorCode = 'required' | 'too_short' | 'too_long' | 'invalid_format' | 'out_of_range';
 
 export const MIN_NAME_LENGTH = 2;
 export const MAX_NAME_LENGTH = 60;

@@ -7,7 +7,7 @@ import {
 
 const POSITION_TIMEOUT_MS = 15_000;
 
-export type LocationResult =
+type LocationResult =
   { status: 'found'; lat: number; lon: number } | { status: 'denied' | 'unavailable' };
 
 /** Asks for the permission if needed. The position is rounded to 0.1°, about 11 km of latitude. */

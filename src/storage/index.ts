@@ -1,4 +1,4 @@
 export type { RecordDefinition } from './recordDefinition';
-export type { RecordUpdate, UserStore } from './UserStore';
+export type { UserStore } from './UserStore';
 export { UserStoreProvider, useResetUserStore, useUserStore } from './UserStoreProvider';
 export { useRecordSelector, useStoredRecord } from './useStoredRecord';

@@ -1,7 +1,7 @@
 import { useColorScheme } from 'react-native';
 import { darkColors, lightColors, shadows, type Colors } from './tokens';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
   shadows: typeof shadows;

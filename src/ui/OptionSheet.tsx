@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { RadioRow } from './RadioRow';
 import { Sheet } from './Sheet';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   description?: string;

@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -30,5 +31,23 @@ export function Skeleton({ className, style }: SkeletonProps): ReactNode {
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.outline }, animatedStyle]}
       />
     </View>
+  );
+}
+
+interface SkeletonGroupProps {
+  children: ReactNode;
+  className?: string;
+}
+
+/** Presents the skeletons inside it to screen readers as one loading indicator. */
+export function SkeletonGroup(props: SkeletonGroupProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      accessibilityRole="progressbar"
+      accessibilityLabel={t('ui.loading')}
+      {...props}
+    />
   );
 }

@@ -6,7 +6,7 @@ import { motion } from '@/theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export type SpringPressableProps = Omit<
+type SpringPressableProps = Omit<
   PressableProps,
   'children' | 'style' | 'onPressIn' | 'onPressOut'
 > & {

@@ -30,7 +30,7 @@ export const priceArbitrary = fc.oneof(
   fc.integer({ min: 500_000, max: 100_000_000 }),
 );
 
-export const offerArbitrary = fc.record({
+const offerArbitrary = fc.record({
   ratePct: createPercentArbitrary(30),
   maxLoanRub: fc.integer({ min: 100_000, max: 12_000_000 }),
   minDownPct: createPercentArbitrary(100),

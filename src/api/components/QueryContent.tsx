@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { SkeletonGroup } from '@/ui';
 import { RequestErrorState } from './RequestErrorState';
 
 interface QueryContentProps<Data> {
@@ -16,14 +15,9 @@ export function QueryContent<Data>({
   skeleton,
   children,
 }: QueryContentProps<Data>): ReactNode {
-  const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);
   if (query.error !== null) {
     return <RequestErrorState error={query.error} onRetry={() => void query.refetch()} />;
   }
-  return (
-    <View accessible role="progressbar" aria-label={t('network.loading')}>
-      {skeleton}
-    </View>
-  );
+  return <SkeletonGroup>{skeleton}</SkeletonGroup>;
 }

@@ -9,16 +9,16 @@ export interface OfferTerms {
   maxTermMonths: number;
 }
 
-export type MortgageInput = Participant & { priceRub: number; offer: OfferTerms };
+type MortgageInput = Participant & { priceRub: number; offer: OfferTerms };
 
 /** The figures that do not depend on the price. */
-export interface BorrowingCapacity {
+interface BorrowingCapacity {
   savingsRub: number;
   termMonths: number;
   maxLoanRub: number;
 }
 
-export interface Funding {
+interface Funding {
   loanRub: number;
   ownFundsRub: number;
 }

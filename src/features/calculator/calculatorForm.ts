@@ -14,7 +14,7 @@ export const MAX_PRICE_RUB = 100_000_000;
 type AmountErrorCode = 'invalid_format' | 'out_of_range';
 
 /** `value` is null for blank text, which is not an error, and for invalid text. */
-export interface ParsedField<Value, Code> {
+interface ParsedField<Value, Code> {
   value: Value | null;
   errorCode: Code | undefined;
 }

@@ -8,4 +8,4 @@ export { PaymentScheduleScreen } from './screens/PaymentScheduleScreen';
 export { SavedCalculationScreen } from './screens/SavedCalculationScreen';
 export { SavedCalculationsScreen } from './screens/SavedCalculationsScreen';
 export { useAffordability } from './useAffordability';
-export { useSavingsSummary, type SavingsSummary } from './useSavingsSummary';
+export { useSavingsSummary } from './useSavingsSummary';

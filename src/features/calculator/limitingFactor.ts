@@ -1,6 +1,6 @@
 import type { MortgageResult, OfferTerms } from './calculateMortgage';
 
-export type LimitingFactor = 'downPayment' | 'bankLimit' | 'age' | 'contribution';
+type LimitingFactor = 'downPayment' | 'bankLimit' | 'age' | 'contribution';
 
 /** Returns what keeps the loan from covering the rest of the price, or null if it covers it. */
 export function getLimitingFactor(

@@ -6,7 +6,7 @@ import {
   type CalendarDate,
 } from '@/lib/calendarDate';
 
-export interface SchemeTerms {
+interface SchemeTerms {
   annualContributionRub: number;
   maxAgeYears: number;
   minMembershipYears: number;

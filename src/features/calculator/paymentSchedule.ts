@@ -6,7 +6,7 @@ import {
 } from '@/lib/calendarDate';
 import { getAnnuityFactor } from './annuity';
 
-export interface Loan {
+interface Loan {
   loanRub: number;
   ratePct: number;
   termMonths: number;
@@ -23,7 +23,7 @@ export interface Payment {
 
 export type PaymentYear = Omit<Payment, 'date'> & { year: number; payments: Payment[] };
 
-export interface AnnualBalance {
+interface AnnualBalance {
   year: number;
   balanceRub: number;
 }

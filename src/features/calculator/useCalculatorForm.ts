@@ -1,10 +1,10 @@
 import { useCallback, useMemo } from 'react';
 import { z } from 'zod/v3';
-import { useProfile } from '@/features/profile';
+import { profileRecord, useProfile, type Profile } from '@/features/profile';
 import type { CalendarDate } from '@/lib/calendarDate';
 import { formatDateInput } from '@/lib/dateInput';
 import { useToday } from '@/lib/useToday';
-import { useStoredRecord, type RecordDefinition } from '@/storage';
+import { useStoredRecord, type RecordDefinition, type UserStore } from '@/storage';
 import { parseFields, type FieldTexts, type ParsedFields } from './calculatorForm';
 import type { EstimateInput } from './estimate';
 
@@ -86,4 +86,13 @@ export function useCalculatorForm(): CalculatorForm {
   );
 
   return { ...values, updateForm };
+}
+
+/** Moves the dates from the form to the profile, so that clearing them there leaves no copy. */
+export function moveDatesToProfile(
+  store: UserStore,
+  dates: Pick<Profile, 'birthDate' | 'entryDate'>,
+): void {
+  store.updateRecord(profileRecord, (profile) => ({ ...profile, ...dates }));
+  store.updateRecord(formRecord, (form) => ({ ...form, birthDate: null, entryDate: null }));
 }

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/features/profile';
+import { useUserStore } from '@/storage';
 import { useToast } from '@/ui';
 import type { Calculation } from './savedCalculations';
+import { moveDatesToProfile } from './useCalculatorForm';
 
 interface ProfileDates {
   /** Whether the profile holds the calculation's dates. */
@@ -13,7 +15,8 @@ interface ProfileDates {
 export function useProfileDates({ birthDate, entryDate }: Calculation): ProfileDates {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { profile, updateProfile } = useProfile();
+  const store = useUserStore();
+  const { profile } = useProfile();
   const hasDates = profile.birthDate !== null && profile.entryDate !== null;
   return {
     areSaved: profile.birthDate === birthDate && profile.entryDate === entryDate,
@@ -21,7 +24,7 @@ export function useProfileDates({ birthDate, entryDate }: Calculation): ProfileD
       hasDates ? 'calculator.budget.replaceDatesTitle' : 'calculator.budget.saveDatesTitle',
     ),
     saveDates: () => {
-      updateProfile({ birthDate, entryDate });
+      moveDatesToProfile(store, { birthDate, entryDate });
       showToast(t('calculator.budget.datesSaved'));
     },
   };

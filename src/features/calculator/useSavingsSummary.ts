@@ -3,7 +3,7 @@ import { useProfile } from '@/features/profile';
 import { useToday } from '@/lib/useToday';
 import { calculateSavings, countMembershipMonths, isKnownSavingsMissing } from './participant';
 
-export interface SavingsSummary {
+interface SavingsSummary {
   membershipMonths: number;
   /** Null when savings are unknown and cannot be estimated. */
   savingsRub: number | null;

@@ -1,6 +1,6 @@
 const COMPLETION_PATTERN = /^Q([1-4]) (\d{4})$/;
 
-export interface Completion {
+interface Completion {
   year: number;
   quarter: number;
 }

@@ -3,7 +3,7 @@ import type { guides } from '@/i18n/ru/help/guides';
 export type GuideType = 'mortgage' | 'repeat';
 export type StepId = keyof typeof guides.steps;
 
-export interface DocumentGroup {
+interface DocumentGroup {
   id: keyof typeof guides.documentGroups;
   documentIds: (keyof typeof guides.documents)[];
 }
@@ -29,7 +29,7 @@ const PURCHASE_DOCUMENT_GROUPS: DocumentGroup[] = [
   { id: 'operator', documentIds: ['agreement', 'accountAgreement'] },
 ];
 
-/** Document IDs are stored with the user's ticks, so they must not be renamed. */
+/** Document IDs are stored with the checklist's state, so they must not be renamed. */
 export const GUIDES: Record<GuideType, { stepIds: StepId[]; documentGroups: DocumentGroup[] }> = {
   mortgage: {
     stepIds: ['register', 'membership', 'report', ...PURCHASE_STEP_IDS],

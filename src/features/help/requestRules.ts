@@ -1,7 +1,7 @@
 import type { Schemas } from '@/api';
 
 export type RequestType = Schemas['HelpRequestType'];
-export type RequestState = Schemas['HelpRequestState'];
+type RequestState = Schemas['HelpRequestState'];
 
 /** The server's states, the three states of a draft, and a state that only a newer release knows. */
 export type DisplayState = RequestState | 'draft' | 'queued' | 'refused' | 'unknown';

@@ -14,7 +14,7 @@ const INTERRUPTED_STATES = {
 
 type StepState = (typeof USUAL_STATES | typeof INTERRUPTED_STATES)[LookupKind][number];
 
-export interface LookupStep {
+interface LookupStep {
   state: StepState;
   status: TimelineStep['status'];
 }

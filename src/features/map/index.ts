@@ -1,3 +1,2 @@
 export { PinMap } from './components/PinMap';
-export type { MapPin } from './pinGroups';
 export type { MapCommand, MapEvent, Marker } from './protocol';

@@ -7,11 +7,11 @@ interface LeaveConfirmation {
   isPending: boolean;
   confirmLeaving: () => void;
   cancelLeaving: () => void;
-  /** Lets the next navigation through without a question, as after saving. */
+  /** Allows the next navigation without a confirmation, as after saving. */
   allowLeaving: () => void;
 }
 
-/** Holds back any navigation that closes the screen while it `hasUnsavedChanges`. */
+/** Defers any navigation that closes the screen while it `hasUnsavedChanges`. */
 export function useLeaveConfirmation(hasUnsavedChanges: boolean): LeaveConfirmation {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);

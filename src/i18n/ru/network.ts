@@ -2,7 +2,6 @@ export const network = {
   retry: 'Повторить',
   refresh: 'Обновить',
   refreshing: 'Обновляем…',
-  loading: 'Загрузка',
   offlineBanner: 'Нет связи. Данные от\u00A0{{date}}',
   unreachable: {
     title: 'Нет связи',

@@ -114,6 +114,20 @@ test('a date edited later in the profile replaces the typed one', async () => {
   expect(await screen.findByLabelText('Срок: 5 лет')).toBeOnTheScreen();
 });
 
+test('a saved date that is cleared in the profile does not return to the form', async () => {
+  const phone = await openEmptyCalculator();
+  await fillCalculator();
+  await pressButton('Сохранить даты');
+  await phone.launchApp('/profile');
+  await enterText('Дата рождения', '');
+  await pressButton('Сохранить');
+  await screen.findByText('Профиль сохранён');
+
+  await phone.launchApp('/calculator');
+
+  expect(await screen.findByLabelText('Дата рождения')).toHaveDisplayValue('');
+});
+
 test('deleting the profile clears the form', async () => {
   await openEmptyCalculator();
   await fillCalculator();

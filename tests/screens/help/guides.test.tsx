@@ -4,15 +4,15 @@ async function openSection(name) {
   await pressControl('radio', name);
 }
 
-async function tickPassport() {
+async function checkPassport() {
   const { phone } = await launchWithFakeServer('/guides/mortgage');
   await openSection('Документы');
   await pressControl('checkbox', 'Паспорт');
   return phone;
 }
 
-test('a tick survives a restart', async () => {
-  const phone = await tickPassport();
+test('a checked document survives a restart', async () => {
+  const phone = await checkPassport();
 
   await phone.launchApp('/guides/mortgage');
   await openSection('Документы');
@@ -21,8 +21,8 @@ test('a tick survives a restart', async () => {
   expect(screen.getByText('Собрано 1 из 13')).toBeVisible();
 });
 
-test('each guide has its own ticks', async () => {
-  const phone = await tickPassport();
+test('each guide has its own checklist', async () => {
+  const phone = await checkPassport();
 
   await phone.launchApp('/guides/repeat');
   await openSection('Документы');

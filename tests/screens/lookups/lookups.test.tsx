@@ -5,7 +5,9 @@ import {
   pressButton,
   screen,
   userEvent,
+  waitFor,
 } from '../../support';
+import { AccessibilityInfo } from 'react-native';
 import { profileRecord } from '@/features/profile';
 
 const AGREEMENT = {
@@ -151,4 +153,18 @@ test('an issued certificate leads to the steps of the purchase', async () => {
   await pressButton('Что делать дальше');
 
   expect(screen).toHavePathname('/guides/mortgage');
+});
+
+test.each([
+  ['2611-00012345', 'Договор возвращён'],
+  ['2611-00099999', 'Не найдено, проверьте номер'],
+])('a screen reader announces the result for %s', async (number, expectedText) => {
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await openLookup();
+
+  await submitNumber(number);
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expectedText),
+  );
 });

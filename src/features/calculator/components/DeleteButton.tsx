@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRubles } from '@/lib/numberFormat';
-import { ConfirmSheet, IconButton, useToast } from '@/ui';
+import { ConfirmedAction, IconButton, useToast } from '@/ui';
 import { useSavedCalculations, type SavedCalculation } from '../savedCalculations';
 
 interface DeleteButtonProps {
@@ -15,34 +15,31 @@ export function DeleteButton({ calculation, onDeleted, className }: DeleteButton
   const { t } = useTranslation();
   const showToast = useToast();
   const { deleteCalculation } = useSavedCalculations();
-  const [isConfirming, setIsConfirming] = useState(false);
   const price = formatRubles(calculation.priceRub);
 
   function confirmDeletion(): void {
-    setIsConfirming(false);
     deleteCalculation(calculation.id);
     showToast(t('calculator.saved.deletedToast'));
     onDeleted?.();
   }
 
   return (
-    <>
-      <IconButton
-        icon="trash-outline"
-        variant="surface"
-        tone="onSurfaceVariant"
-        label={t('calculator.saved.deleteLabel', { price })}
-        onPress={() => setIsConfirming(true)}
-        className={className}
-      />
-      <ConfirmSheet
-        visible={isConfirming}
-        title={t('calculator.saved.deleteTitle')}
-        message={t('calculator.saved.deleteMessage', { price })}
-        confirmLabel={t('calculator.saved.confirmDelete')}
-        onConfirm={confirmDeletion}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <ConfirmedAction
+      title={t('calculator.saved.deleteTitle')}
+      message={t('calculator.saved.deleteMessage', { price })}
+      confirmLabel={t('calculator.saved.confirmDelete')}
+      onConfirm={confirmDeletion}
+    >
+      {(openSheet) => (
+        <IconButton
+          icon="trash-outline"
+          variant="surface"
+          tone="onSurfaceVariant"
+          label={t('calculator.saved.deleteLabel', { price })}
+          onPress={openSheet}
+          className={className}
+        />
+      )}
+    </ConfirmedAction>
   );
 }

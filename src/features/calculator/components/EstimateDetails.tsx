@@ -65,7 +65,9 @@ export const EstimateDetails = memo(function EstimateDetails({
           icon="chatbubbles-outline"
           title={t('calculator.requestHelp.title')}
           subtitle={t('calculator.requestHelp.subtitle')}
-          onPress={() => router.push({ pathname: '/help-requests/new', params: { propertyId } })}
+          onPress={() =>
+            router.navigate({ pathname: '/help-requests/new', params: { propertyId } })
+          }
         />
       </ListGroup>
       <SectionTitle title={t('calculator.notes.title')} />

@@ -41,13 +41,13 @@ export function EstimateLinks({ estimate }: { estimate: Estimate }): ReactNode {
           icon="podium-outline"
           title={t('calculator.comparison.open')}
           value={rankedOffers.length}
-          onPress={() => router.push('/bank-comparison')}
+          onPress={() => router.navigate('/bank-comparison')}
         />
         {calculation.loanRub > 0 && (
           <ListRow
             icon="calendar-outline"
             title={t('calculator.schedule.title')}
-            onPress={() => router.push('/payment-schedule')}
+            onPress={() => router.navigate('/payment-schedule')}
           />
         )}
         {budgets.map(({ ownFundsRub, maxPriceRub }) => (

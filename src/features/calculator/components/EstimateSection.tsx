@@ -47,7 +47,7 @@ export function EstimateSection({
             <ListRow
               icon="card-outline"
               title={t('offers.title')}
-              onPress={() => router.push('/offers')}
+              onPress={() => router.navigate('/offers')}
             />
           </ListGroup>
         </>
@@ -61,7 +61,7 @@ export function EstimateSection({
           message={t('calculator.status.overAge.message', { count: state.maxAgeYears })}
           action={{
             label: t('calculator.status.overAge.action'),
-            onPress: () => router.push('/help-requests/new?type=lawyer'),
+            onPress: () => router.navigate('/help-requests/new?type=lawyer'),
           }}
         />
       );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDuration } from '@/features/offers';
 import { formatRubles } from '@/lib/numberFormat';
 import { Card, KeyValueRow, Text } from '@/ui';
 import type { Calculation } from '../savedCalculations';
 import { DebtChart } from './DebtChart';
+import { LoanCostRows } from './LoanCostRows';
 
 export function LoanTermsCard({ calculation }: { calculation: Calculation }): ReactNode {
   const { t } = useTranslation();
@@ -19,14 +19,7 @@ export function LoanTermsCard({ calculation }: { calculation: Calculation }): Re
         label={t('calculator.terms.maxLoan')}
         value={formatRubles(calculation.maxLoanRub)}
       />
-      <KeyValueRow
-        label={t('calculator.terms.term')}
-        value={formatDuration(t, calculation.termMonths)}
-      />
-      <KeyValueRow
-        label={t('calculator.terms.overpayment')}
-        value={formatRubles(calculation.overpaymentRub)}
-      />
+      <LoanCostRows calculation={calculation} />
       <DebtChart calculation={calculation} />
     </Card>
   );

@@ -1,13 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDuration } from '@/features/offers';
 import { formatFullDate } from '@/lib/dateFormat';
 import { formatRubles } from '@/lib/numberFormat';
 import { Card, EmptyState, KeyValueRow, ListGroup, Text } from '@/ui';
 import { formatOfferName } from '../calculationText';
 import { createPaymentSchedule, groupPaymentsByYear } from '../paymentSchedule';
 import type { Calculation } from '../savedCalculations';
+import { LoanCostRows } from './LoanCostRows';
 import { MonthlyPaymentNotice } from './MonthlyPaymentNotice';
 import { ScheduleYear } from './ScheduleYear';
 import { SchemeNote } from './SchemeNote';
@@ -40,14 +40,7 @@ export function PaymentSchedule({ calculation }: { calculation: Calculation }): 
             label={t('calculator.result.loan')}
             value={formatRubles(calculation.loanRub)}
           />
-          <KeyValueRow
-            label={t('calculator.terms.term')}
-            value={formatDuration(t, calculation.termMonths)}
-          />
-          <KeyValueRow
-            label={t('calculator.terms.overpayment')}
-            value={formatRubles(calculation.overpaymentRub)}
-          />
+          <LoanCostRows calculation={calculation} />
         </View>
         <MonthlyPaymentNotice monthlyRub={calculation.monthlyRub} />
       </Card>

@@ -38,7 +38,9 @@ export function PriceField({ form }: { form: CalculatorForm }): ReactNode {
           icon="business-outline"
           label={property.name}
           accessibilityLabel={t('calculator.form.openProperty', { name: property.name })}
-          onPress={() => router.push({ pathname: '/property/[id]', params: { id: property.id } })}
+          onPress={() =>
+            router.navigate({ pathname: '/property/[id]', params: { id: property.id } })
+          }
           className="-my-3 max-w-full self-start"
         />
       )}

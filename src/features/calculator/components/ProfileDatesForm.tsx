@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '@/features/profile';
+import { useUserStore } from '@/storage';
 import { Button } from '@/ui';
-import { useCalculatorForm } from '../useCalculatorForm';
+import { moveDatesToProfile, useCalculatorForm } from '../useCalculatorForm';
 import { DateFields } from './DateFields';
 
 /** Saves both dates to the profile. It shares the calculator's fields, so they are typed once. */
 export function ProfileDatesForm(): ReactNode {
   const { t } = useTranslation();
-  const { updateProfile } = useProfile();
+  const store = useUserStore();
   const form = useCalculatorForm();
   const { birthDate, entryDate } = form.input;
 
@@ -18,7 +18,7 @@ export function ProfileDatesForm(): ReactNode {
       <Button
         label={t('calculator.budget.saveDates')}
         disabled={birthDate === null || entryDate === null}
-        onPress={() => updateProfile({ birthDate, entryDate })}
+        onPress={() => moveDatesToProfile(store, { birthDate, entryDate })}
         className="mt-1"
       />
     </>

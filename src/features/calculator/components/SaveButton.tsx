@@ -17,7 +17,7 @@ export function SaveButton({ calculation }: { calculation: Calculation }): React
         variant="secondary"
         icon="checkmark"
         label={t('calculator.saved.open')}
-        onPress={() => router.push(`/calculations/${savedCopy.id}`)}
+        onPress={() => router.navigate(`/calculations/${savedCopy.id}`)}
         className="flex-1"
       />
     );

@@ -22,7 +22,7 @@ export function SavedCalculationCard({
   // The delete button is the card's sibling: screen readers cannot reach a nested button.
   return (
     <View>
-      <Card className="gap-3" onPress={() => router.push(`/calculations/${calculation.id}`)}>
+      <Card className="gap-3" onPress={() => router.navigate(`/calculations/${calculation.id}`)}>
         <View className="gap-0.5 pr-9">
           <Text variant="caption" tone="onSurfaceSubtle">
             {formatDateTime(calculation.createdAt, today)}

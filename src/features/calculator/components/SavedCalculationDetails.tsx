@@ -70,7 +70,7 @@ export function SavedCalculationDetails({
               icon="calendar-outline"
               title={t('calculator.schedule.title')}
               onPress={() =>
-                router.push({ pathname: '/payment-schedule', params: { calculationId: id } })
+                router.navigate({ pathname: '/payment-schedule', params: { calculationId: id } })
               }
             />
           </ListGroup>

@@ -65,7 +65,7 @@ export function CalculatorScreen(): ReactNode {
             icon="bookmark-outline"
             variant="surface"
             label={t('calculator.saved.title')}
-            onPress={() => router.push('/calculations')}
+            onPress={() => router.navigate('/calculations')}
           />
         }
       />

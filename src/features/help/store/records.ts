@@ -106,7 +106,7 @@ export const queuedDeletionsRecord = defineListRecord(
   z.object({ id: z.string() }),
 );
 
-/** The ticked documents of the guides, each as `<guide>.<document>`. */
+/** The checked documents of the guides, each as `<guide>.<document>`. */
 export const checkedDocumentsRecord = defineListRecord('helpCheckedDocuments', z.string());
 
 /** When the offline copy was last refreshed, in epoch milliseconds. */

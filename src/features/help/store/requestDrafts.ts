@@ -17,7 +17,7 @@ import {
   listUnsentContents,
 } from './unsentReplies';
 
-export type RequestFields = Pick<RequestDraft, 'type' | 'name' | 'phone' | 'text' | 'propertyId'>;
+type RequestFields = Pick<RequestDraft, 'type' | 'name' | 'phone' | 'text' | 'propertyId'>;
 
 /** Whether the server has, or may have, the request with this `id`. */
 export function isSubmitted(store: UserStore, id: string): boolean {

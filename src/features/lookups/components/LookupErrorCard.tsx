@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ApiError, hasErrorCode } from '@/api';
-import { Button, Card, IconTile, Text } from '@/ui';
+import { Button, Card, IconTile, Text, useAnnouncement } from '@/ui';
 
 const CAUSE_ICONS = {
   notFound: { icon: 'search', intent: 'info' },
@@ -25,12 +25,14 @@ interface LookupErrorCardProps {
 export function LookupErrorCard({ error, onRetry }: LookupErrorCardProps): ReactNode {
   const { t } = useTranslation();
   const cause = getErrorCause(error);
+  const title = t(`lookups.errors.${cause}.title`);
+  useAnnouncement(title);
   return (
     <Card className="gap-3">
-      <View accessible role="alert" aria-live="polite" className="flex-row items-center gap-3">
+      <View accessible accessibilityRole="alert" className="flex-row items-center gap-3">
         <IconTile {...CAUSE_ICONS[cause]} />
         <Text variant="subtitle" className="flex-1">
-          {t(`lookups.errors.${cause}.title`)}
+          {title}
         </Text>
       </View>
       <Text variant="label" tone="onSurfaceVariant">

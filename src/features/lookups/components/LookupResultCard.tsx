@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatFullDate, formatShortDate } from '@/lib/dateFormat';
 import { useToday } from '@/lib/useToday';
-import { Card, IconTile, Notice, Text, Timeline } from '@/ui';
+import { Card, IconTile, Notice, Text, Timeline, useAnnouncement } from '@/ui';
 import { getLookupProgress } from '../lookupProgress';
 import type { StatusLookup } from '../queries';
 
@@ -18,10 +18,11 @@ export function LookupResultCard({ lookup }: { lookup: StatusLookup }): ReactNod
   const today = useToday();
   const { kind, state, stateLabel, updatedAt, note } = lookup;
   const { status, steps } = getLookupProgress(kind, state);
+  useAnnouncement(stateLabel);
 
   return (
     <Card className="gap-4">
-      <View accessible aria-live="polite" className="flex-row items-center gap-3">
+      <View accessible className="flex-row items-center gap-3">
         <IconTile {...STATUS_ICONS[state === 'signed' ? 'done' : status]} />
         <View className="flex-1">
           <Text variant="subtitle">{stateLabel}</Text>

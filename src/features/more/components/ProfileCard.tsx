@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSavingsSummary } from '@/features/calculator';
 import { formatDuration } from '@/features/offers';
 import { useProfile } from '@/features/profile';
+import { MONTHS_PER_YEAR } from '@/lib/calendarDate';
 import { formatRubles } from '@/lib/numberFormat';
 import { Card, Icon, Text } from '@/ui';
 
@@ -50,7 +51,9 @@ function useMembershipText(): string | null {
 
   const { membershipMonths, savingsRub, isEstimate } = summary;
   const shownMonths =
-    membershipMonths < 12 ? membershipMonths : membershipMonths - (membershipMonths % 12);
+    membershipMonths < MONTHS_PER_YEAR
+      ? membershipMonths
+      : membershipMonths - (membershipMonths % MONTHS_PER_YEAR);
   const duration =
     shownMonths === 0 ? t('more.profile.underMonth') : formatDuration(t, shownMonths);
   const membership = t('more.profile.membership', { duration });

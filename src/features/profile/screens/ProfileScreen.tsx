@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/lib/useToday';
 import {
   ActionBar,
   Button,
+  ConfirmedAction,
   ConfirmSheet,
   FormBody,
   ListGroup,
@@ -40,7 +41,6 @@ export function ProfileScreen(): ReactNode {
   const today = useToday();
   const { profile, updateProfile } = useProfile();
   const deleteProfile = useDeleteProfile();
-  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
 
   const { control, handleSubmit, formState } = useForm<ProfileFormValues, unknown, Profile>({
     defaultValues: getProfileFormValues(profile),
@@ -58,7 +58,6 @@ export function ProfileScreen(): ReactNode {
   }
 
   function confirmDeletion(): void {
-    setIsDeleteSheetOpen(false);
     deleteProfile();
     showToast(t('profile.deletion.done'));
     leaveConfirmation.allowLeaving();
@@ -79,27 +78,27 @@ export function ProfileScreen(): ReactNode {
         <SchemeFields control={control} />
         <SectionTitle title={t('profile.sections.numbers')} />
         <NumberFields control={control} />
-        <ListGroup>
-          <ListRow
-            destructive
-            icon="trash-outline"
-            title={t('profile.deletion.action')}
-            onPress={() => setIsDeleteSheetOpen(true)}
-          />
-        </ListGroup>
+        <ConfirmedAction
+          title={t('profile.deletion.title')}
+          message={t('profile.deletion.message')}
+          confirmLabel={t('profile.deletion.confirm')}
+          onConfirm={confirmDeletion}
+        >
+          {(openSheet) => (
+            <ListGroup>
+              <ListRow
+                destructive
+                icon="trash-outline"
+                title={t('profile.deletion.action')}
+                onPress={openSheet}
+              />
+            </ListGroup>
+          )}
+        </ConfirmedAction>
       </FormBody>
       <ActionBar>
         <Button label={t('profile.save')} onPress={handleSubmit(saveProfile)} />
       </ActionBar>
-
-      <ConfirmSheet
-        visible={isDeleteSheetOpen}
-        title={t('profile.deletion.title')}
-        message={t('profile.deletion.message')}
-        confirmLabel={t('profile.deletion.confirm')}
-        onConfirm={confirmDeletion}
-        onClose={() => setIsDeleteSheetOpen(false)}
-      />
       <ConfirmSheet
         visible={leaveConfirmation.isPending}
         title={t('profile.unsaved.title')}

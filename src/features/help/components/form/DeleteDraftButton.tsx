@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordSelector } from '@/storage';
-import { IconButton } from '@/ui';
+import { ConfirmedAction, IconButton } from '@/ui';
 import { findById } from '../../store/listRecords';
 import { requestDraftsRecord } from '../../store/records';
 import { useDeleteRequest } from '../../useDeleteRequest';
-import { ConfirmedAction } from '../ConfirmedAction';
 
 /** Shows once the draft is stored. */
 export function DeleteDraftButton({ draftId }: { draftId: string }): ReactNode {

@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { PropertyRow, useProperty } from '@/features/catalog';
+import { openProperty, PropertyRow, useProperty } from '@/features/catalog';
 import { Card, ListRow } from '@/ui';
 
 interface AttachedPropertyProps {
@@ -14,12 +13,7 @@ export function AttachedProperty({ propertyId, propertyName }: AttachedPropertyP
   if (property) {
     return (
       <Card padded={false}>
-        <PropertyRow
-          property={property}
-          onPress={() =>
-            router.navigate({ pathname: '/property/[id]', params: { id: property.id } })
-          }
-        />
+        <PropertyRow property={property} onPress={() => openProperty(property)} />
       </Card>
     );
   }

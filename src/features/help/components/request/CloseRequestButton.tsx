@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api';
-import { TextButton, useToast } from '@/ui';
+import { ConfirmedAction, TextButton, useToast } from '@/ui';
 import { useRefreshQuery } from '../../queries';
 import { closeRequest } from '../../sync/requestCalls';
 import { useSyncDependencies } from '../../sync/syncDependencies';
-import { ConfirmedAction } from '../ConfirmedAction';
 
 /** Closing is not queued: whether it is allowed depends on the server's state at that moment. */
 export function CloseRequestButton({ requestId }: { requestId: string }): ReactNode {

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextButton } from '@/ui';
+import { ConfirmedAction, TextButton } from '@/ui';
 import { useDeleteRequest } from '../../useDeleteRequest';
-import { ConfirmedAction } from '../ConfirmedAction';
 
 interface DeleteRequestButtonProps {
   requestId: string;

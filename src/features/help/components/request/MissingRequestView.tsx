@@ -2,9 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { RequestErrorState } from '@/api';
-import { EmptyState, Skeleton } from '@/ui';
+import { EmptyState, Skeleton, SkeletonGroup } from '@/ui';
 import { HELP_HREF } from '../../routes';
 
 /** The body for a request that the offline copy lacks. Only the server can say that it is gone. */
@@ -12,11 +11,11 @@ export function MissingRequestView({ refreshQuery }: { refreshQuery: UseQueryRes
   const { t } = useTranslation();
   if (refreshQuery.isFetching) {
     return (
-      <View accessible role="progressbar" aria-label={t('network.loading')} className="gap-3 px-4">
+      <SkeletonGroup className="gap-3 px-4">
         <Skeleton className="h-56 rounded-card" />
         <Skeleton className="h-16 w-2/3 self-end rounded-card" />
         <Skeleton className="h-24 w-4/5 rounded-card" />
-      </View>
+      </SkeletonGroup>
     );
   }
   if (refreshQuery.isError) {

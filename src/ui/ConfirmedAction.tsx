@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ConfirmSheet } from '@/ui';
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface ConfirmedActionProps {
   title: string;
