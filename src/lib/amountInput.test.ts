@@ -21,6 +21,10 @@ describe('parseAmountInput', () => {
     expect(parseAmountInput(text)).toBe(5_500_000);
   });
 
+  test('does not read an incomplete group of thousands as kopecks', () => {
+    expect(parseAmountInput('4.850.00')).toBeNull();
+  });
+
   test('rounds kopecks to whole rubles', () => {
     expect(parseAmountInput('5 500 000,50')).toBe(5_500_001);
   });

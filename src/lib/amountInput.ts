@@ -2,8 +2,8 @@ import { groupDigits } from './numberFormat';
 import { removeWhitespace } from './text';
 
 const CURRENCY_SUFFIX = /(₽|руб(лей|ля|ль|\.)?|р\.?|rub)$/i;
-/** `5.500.000` or `5,500,000`, then optional kopecks. */
-const PUNCTUATED_THOUSANDS = /^\d{1,3}([.,])\d{3}(\1\d{3})*(?=([.,]\d{1,2})?$)/;
+/** `5.500.000` or `5,500,000`, then optional kopecks after the other separator. */
+const PUNCTUATED_THOUSANDS = /^\d{1,3}([.,])\d{3}(\1\d{3})*(?=((?!\1)[.,]\d{1,2})?$)/;
 const PLAIN_AMOUNT = /^\d+([.,]\d{0,2})?$/;
 const SCALED_AMOUNT = /^\d+(?:[.,]\d+)?(млн|тыс)\.?$/;
 
