@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Locator, Page } from '@playwright/test';
 import { createDemoContent } from '../../demo';
 import { SERVER_DIRECTORY } from '../../paths';
-import { fillFields, submitWithButton } from '../../server/backOffice';
+import { fillFields, pressButton, submitWithButton } from '../../server/backOffice';
 import { importContent } from '../../server/serverBinary';
 import type { TemporaryServer } from '../../server/temporaryServer';
 
@@ -59,7 +59,7 @@ export async function loadDemoData(page: Page, server: TemporaryServer): Promise
   }
   await answerRequest(page);
   await page.goto('requests/1004');
-  await page.getByRole('button', { name: 'Удалить персональные данные' }).click();
+  await pressButton(page, 'Удалить персональные данные');
   await submitWithButton(page, 'Удалить навсегда');
 }
 

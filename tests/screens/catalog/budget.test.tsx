@@ -10,8 +10,7 @@ import {
 } from '../../support/catalog';
 
 async function launchAsParticipant(initialUrl = '/') {
-  const { phone } = await createCatalogPhone();
-  phone.writeRecord(profileRecord, participantProfile);
+  const { phone } = await createCatalogPhone({ profile: participantProfile });
   await phone.launchApp(initialUrl);
   await screen.findByText('Без доплаты');
 }
@@ -52,8 +51,9 @@ test('the prompt starts with the dates typed in the calculator', async () => {
 test.each(['/', `/property/${lindenPark.id}`])(
   'the prompt at %s leads a repeat buyer without savings to the calculator',
   async (url) => {
-    const { phone } = await createCatalogPhone();
-    phone.writeRecord(profileRecord, { ...participantProfile, isRepeatBuyer: true });
+    const { phone } = await createCatalogPhone({
+      profile: { ...participantProfile, isRepeatBuyer: true },
+    });
     await phone.launchApp(url);
 
     await pressButton('Сколько придётся доплатить?');
@@ -103,8 +103,10 @@ test('a link with zero own funds shows the properties that need none', async () 
 });
 
 test('a budget below every price offers the own funds of the cheapest property', async () => {
-  const { phone } = await createCatalogPhone({ properties: [riverTower, lindenPark] });
-  phone.writeRecord(profileRecord, participantProfile);
+  const { phone } = await createCatalogPhone({
+    properties: [riverTower, lindenPark],
+    profile: participantProfile,
+  });
   await phone.launchApp('/?ownFundsRub=0');
   await screen.findByText('Для самой доступной нужна доплата от 656 803 ₽.');
 
@@ -134,8 +136,7 @@ test('without dates, the budget sheet asks for them first', async () => {
 });
 
 test('without offers, the budget sheet leads to the calculator', async () => {
-  const { phone } = await createCatalogPhone({ bankOffers: [] });
-  phone.writeRecord(profileRecord, participantProfile);
+  const { phone } = await createCatalogPhone({ bankOffers: [], profile: participantProfile });
   await phone.launchApp();
 
   await pressButton('Бюджет');

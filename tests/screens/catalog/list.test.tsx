@@ -1,6 +1,5 @@
 import { act, faults, pressButton, pressControl, screen, userEvent, within } from '../../support';
 import { RefreshControl } from 'react-native';
-import { profileRecord } from '@/features/profile';
 import {
   birchGrove,
   createCatalogPhone,
@@ -140,8 +139,7 @@ test('the region sheet says when its search finds nothing', async () => {
 });
 
 test("the profile's region is preselected", async () => {
-  const { phone } = await createCatalogPhone();
-  phone.writeRecord(profileRecord, { ...profileRecord.defaultValue, regionCode: 'RU-MOW' });
+  const { phone } = await createCatalogPhone({ profile: { regionCode: 'RU-MOW' } });
   await phone.launchApp();
 
   await expectCards([riverTower]);

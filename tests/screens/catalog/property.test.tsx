@@ -1,6 +1,5 @@
 import { pressButton, pressControl, screen } from '../../support';
 import { Linking, Platform, Share } from 'react-native';
-import { profileRecord } from '@/features/profile';
 import {
   createCatalogPhone,
   lindenPark,
@@ -11,8 +10,10 @@ import {
 const PROPERTY_URL = '/property/lipovy-park';
 
 async function openProperty(overrides = {}) {
-  const { phone } = await createCatalogPhone({ properties: [{ ...lindenPark, ...overrides }] });
-  phone.writeRecord(profileRecord, participantProfile);
+  const { phone } = await createCatalogPhone({
+    properties: [{ ...lindenPark, ...overrides }],
+    profile: participantProfile,
+  });
   await phone.launchApp(PROPERTY_URL);
   await screen.findByRole('button', { name: 'Рассчитать' });
 }

@@ -1,6 +1,5 @@
 import { pressButton, screen, userEvent } from '../../support';
 import { CoverPhoto } from '@/features/catalog/components/CoverPhoto';
-import { profileRecord } from '@/features/profile';
 import {
   birchGrove,
   createCatalogPhone,
@@ -13,8 +12,7 @@ import {
 jest.mock('@/features/catalog/components/CoverPhoto', () => ({ CoverPhoto: jest.fn(() => null) }));
 
 beforeEach(async () => {
-  const { phone } = await createCatalogPhone();
-  phone.writeRecord(profileRecord, participantProfile);
+  const { phone } = await createCatalogPhone({ profile: participantProfile });
   await phone.launchApp();
   await screen.findByText('Доплата от 656 803 ₽');
   await screen.findByText('Южный квартал · Москва');
