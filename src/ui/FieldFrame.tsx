@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { joinClassNames } from './joinClassNames';
 import { Text } from './Text';
 
@@ -25,8 +25,8 @@ export function FieldFrame({
   const message = error || hint;
   return (
     <View className={joinClassNames('gap-1', className)}>
-      {/* The control carries the same text as its accessibility label. */}
-      <Text variant="label" tone="onSurfaceVariant" aria-hidden>
+      {/* The control has the same accessibility label, but TalkBack skips it once an input has text. */}
+      <Text variant="label" tone="onSurfaceVariant" aria-hidden={Platform.OS !== 'android'}>
         {label}
       </Text>
       {children}

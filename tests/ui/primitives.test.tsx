@@ -7,6 +7,11 @@ import { Button, DateField, Photo, Sheet, TextField } from '@/ui';
 import { registerCleanup } from '../support/cleanup';
 import { renderUi } from '../support/renderUi';
 
+function setPlatform(name) {
+  const property = jest.replaceProperty(Platform, 'OS', name);
+  registerCleanup(() => property.restore());
+}
+
 describe('Button', () => {
   test.each([
     ['dark', '#60a5fa'],
@@ -35,6 +40,14 @@ test('TextField counts code points after trimming', async () => {
   );
 
   expect(screen.getByText('3 / 10')).toBeOnTheScreen();
+});
+
+test('TalkBack can read the label of a TextField that has text', async () => {
+  setPlatform('android');
+
+  await renderUi(<TextField label="Телефон" value="8" onChangeText={jest.fn()} />);
+
+  expect(screen.getByText('Телефон', { includeHiddenElements: false })).toBeOnTheScreen();
 });
 
 test('a screen reader announces the error of a TextField with the field', async () => {
@@ -97,8 +110,7 @@ describe('DateField', () => {
   });
 
   test('a re-render does not reset the open Android dialog', async () => {
-    const platform = jest.replaceProperty(Platform, 'OS', 'android');
-    registerCleanup(() => platform.restore());
+    setPlatform('android');
     await renderUi(<BirthDateField />);
     const { onValueChange, onDismiss } = (await openPicker()).props;
 
