@@ -1,5 +1,5 @@
 import { pressButton, screen, waitFor } from '../support';
-import { attachPdf, sendMessage } from '../support/help';
+import { attachPdf, cancelReply, sendMessage } from '../support/help';
 import { launchWithSentRequest, signInSpecialist } from '../support/helpServer';
 
 const DELIVERED_FILES_SQL = `
@@ -48,6 +48,28 @@ test('a reply whose response is lost is stored once', async () => {
   await waitFor(() => expect(screen.queryByText(/Отправляем|Ждёт отправки/)).toBeNull());
   expect(await queryRows('SELECT text FROM replies')).toEqual([{ text: 'Дополнение' }]);
   expect(screen.getAllByText('Дополнение')).toHaveLength(1);
+});
+
+test('a reply that is canceled and edited after a lost response delivers its file once', async () => {
+  const { phone, queryRows } = await launchWithSentRequest();
+  const [{ id }] = await queryRows('SELECT id FROM help_requests');
+  // The background closes the live socket, which would confirm the reply.
+  phone.setAppState('background');
+  const responseLoss = phone.loseNextResponse(`POST /help-requests/${id}/replies`);
+  await attachPdf(phone);
+  await Promise.all([sendMessage('Паспорт'), responseLoss.then(phone.goOffline)]);
+
+  await cancelReply();
+  await sendMessage('Паспорт жены');
+  phone.goOnline();
+
+  await waitFor(async () =>
+    expect(await queryRows('SELECT text FROM replies ORDER BY text')).toEqual([
+      { text: 'Паспорт' },
+      { text: 'Паспорт жены' },
+    ]),
+  );
+  expect(await queryRows(DELIVERED_FILES_SQL)).toEqual([{ number: 1001, file_name: 'Скан.pdf' }]);
 });
 
 test('a file that is not a PDF or a photo is refused with the cause', async () => {

@@ -1,4 +1,13 @@
-import { enterText, launchWithFakeServer, PDF_CONTENT, pressButton, screen, userEvent } from '.';
+import {
+  enterText,
+  fireEvent,
+  launchWithFakeServer,
+  PDF_CONTENT,
+  pressButton,
+  screen,
+  userEvent,
+  waitFor,
+} from '.';
 
 export const QUESTION = 'Можно ли сдавать квартиру в аренду?';
 export const QUESTION_FORM_URL = '/help-requests/new?type=lawyer';
@@ -20,6 +29,11 @@ export async function submitQuestion(question = QUESTION) {
 export async function sendMessage(text: string) {
   await enterText('Сообщение', text);
   await pressButton('Отправить сообщение');
+}
+
+/** A retry hides the button for a moment, which would interrupt a press that takes time. */
+export async function cancelReply() {
+  await waitFor(() => fireEvent.press(screen.getByRole('button', { name: 'Отменить' })));
 }
 
 export async function attachPdf(phone, fileName = 'Скан.pdf', bytes = Buffer.from(PDF_CONTENT)) {

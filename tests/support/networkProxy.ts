@@ -6,6 +6,7 @@ export async function startNetworkProxy(targetUrl: string) {
   const { hostname, port } = new URL(targetUrl);
   let isOnline = true;
   let lostRequestLine: string | null = null;
+  let onResponseLost = () => {};
 
   const listener = await listenOnLoopback(
     createServer((client) => {
@@ -26,7 +27,11 @@ export async function startNetworkProxy(targetUrl: string) {
         }
         upstream.write(chunk);
       });
-      upstream.on('data', (chunk) => (isResponseLost ? client.destroy() : client.write(chunk)));
+      upstream.on('data', (chunk) => {
+        if (!isResponseLost) return client.write(chunk);
+        client.destroy();
+        onResponseLost();
+      });
 
       client.on('close', () => upstream.destroy()).on('error', () => upstream.destroy());
       upstream.on('close', () => client.end()).on('error', () => client.resetAndDestroy());
@@ -41,9 +46,10 @@ export async function startNetworkProxy(targetUrl: string) {
       isOnline = value;
       if (!isOnline) listener.closeConnections();
     },
-    /** The next request that matches, such as `POST /help-requests`, arrives but gets no response. */
+    /** Drops the response to the next `requestLine`, such as `POST /help-requests`, then resolves. */
     loseNextResponse(requestLine: string) {
       lostRequestLine = requestLine;
+      return new Promise<void>((resolve) => (onResponseLost = resolve));
     },
   };
 }

@@ -1,18 +1,5 @@
-import {
-  buildHelpRequest,
-  enterText,
-  faults,
-  fireEvent,
-  pressButton,
-  screen,
-  waitFor,
-} from '../../support';
-import { openRequest, sendMessage } from '../../support/help';
-
-/** A retry hides the button for a moment, which would interrupt a press that takes time. */
-async function cancelReply() {
-  await waitFor(() => fireEvent.press(screen.getByRole('button', { name: 'Отменить' })));
-}
+import { buildHelpRequest, enterText, faults, pressButton, screen, waitFor } from '../../support';
+import { cancelReply, openRequest, sendMessage } from '../../support/help';
 
 test('half-written text survives a restart', async () => {
   const { phone, url } = await openRequest(buildHelpRequest());
