@@ -78,7 +78,7 @@ test('a file that is not a PDF or a photo is refused with the cause', async () =
 
   await pressButton('Отправить сообщение');
 
-  expect(await screen.findByText(/это не фото и не PDF/)).toBeVisible();
+  expect(await screen.findByText(/файл не открывается/)).toBeVisible();
 });
 
 test('a file that the server purged before its reply is uploaded again', async () => {
