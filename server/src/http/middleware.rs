@@ -20,14 +20,19 @@ use crate::state::AppState;
 
 /// The longest pause between two chunks of a request body.
 const BODY_IDLE_TIMEOUT: Duration = Duration::from_secs(30);
-/// A smaller body fits in one packet with or without compression.
-const MIN_COMPRESSED_BYTES: u16 = 1024;
+/// A smaller body fits in TCP's initial congestion window, so compressing it saves no round trip.
+const MIN_COMPRESSED_BYTES: u16 = 8 * 1024;
 const CORS_MAX_AGE: Duration = Duration::from_secs(60 * 60);
 
 pub fn apply_middleware(routes: Router<AppState>, settings: &Settings) -> Router<AppState> {
     let is_compressible = SizeAbove::new(MIN_COMPRESSED_BYTES.into())
         .and(NotForContentType::IMAGES)
         .and(NotForContentType::const_new("application/pdf"));
+
+    let routes = match settings.cors_allowed_origins.as_slice() {
+        [] => routes,
+        origins => routes.layer(create_cors_layer(origins)),
+    };
 
     // The first layer is the outermost.
     routes.layer((
@@ -52,7 +57,6 @@ pub fn apply_middleware(routes: Router<AppState>, settings: &Settings) -> Router
                 "the handler panicked"
             )))
         }),
-        create_cors_layer(&settings.cors_allowed_origins),
         RequestBodyTimeoutLayer::new(BODY_IDLE_TIMEOUT),
     ))
 }
