@@ -1,19 +1,15 @@
 //! Reads of published properties.
 
-use anyhow::Context;
-use futures_util::TryStreamExt;
-use serde::ser::{SerializeSeq, Serializer};
+use futures_util::stream::BoxStream;
 use sqlx::PgPool;
 
 use super::{Property, PropertyFilter};
-use crate::error::Result;
 
-/// Returns the matching properties as a JSON array. Rows are serialized as they arrive, so the
-/// catalog is never in memory as both values and JSON.
-pub async fn serialize_properties(pool: &PgPool, filter: &PropertyFilter) -> Result<Vec<u8>> {
-    const ERROR_MESSAGE: &str = "cannot serialize the catalog";
-
-    let mut properties = sqlx::query_as!(
+pub fn stream_properties<'a>(
+    pool: &'a PgPool,
+    filter: &PropertyFilter,
+) -> BoxStream<'a, sqlx::Result<Property>> {
+    sqlx::query_as!(
         Property,
         r#"SELECT id, name, developer_name, region_code AS "region_code!", address, lat AS "lat!",
             lon AS "lon!", price_from, price_category AS "price_category!: _", discount_pct,
@@ -27,15 +23,7 @@ pub async fn serialize_properties(pool: &PgPool, filter: &PropertyFilter) -> Res
         filter.region,
         filter.category as _,
     )
-    .fetch(pool);
-
-    let mut serializer = serde_json::Serializer::new(Vec::new());
-    let mut array = serializer.serialize_seq(None).context(ERROR_MESSAGE)?;
-    while let Some(property) = properties.try_next().await? {
-        array.serialize_element(&property).context(ERROR_MESSAGE)?;
-    }
-    array.end().context(ERROR_MESSAGE)?;
-    Ok(serializer.into_inner())
+    .fetch(pool)
 }
 
 pub async fn fetch_property(pool: &PgPool, id: &str) -> sqlx::Result<Option<Property>> {

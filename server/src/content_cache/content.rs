@@ -1,9 +1,9 @@
 //! The cache's keys and the query of each.
 
-use anyhow::Context;
-use serde::Serialize;
 use sqlx::PgPool;
 
+use super::encoded_body::EncodedBody;
+use super::encoder::{encode_rows, encode_value};
 use crate::calendar::get_moscow_today;
 use crate::catalog::{self, PropertyFilter};
 use crate::error::Result;
@@ -25,25 +25,21 @@ impl Content {
     }
 
     /// Returns `None` if the content does not exist.
-    pub(super) async fn load_json(&self, pool: &PgPool) -> Result<Option<Vec<u8>>> {
+    pub(super) async fn load_body(&self, pool: &PgPool) -> Result<Option<EncodedBody>> {
         let today = get_moscow_today();
-        let json = match self {
-            Self::Properties(filter) => catalog::serialize_properties(pool, filter).await?,
-            Self::Regions => serialize_json(regions::fetch_regions(pool).await?)?,
+        let body = match self {
+            Self::Properties(filter) => encode_rows(catalog::stream_properties(pool, filter)).await,
+            Self::Regions => encode_value(regions::fetch_regions(pool).await?).await,
             Self::BankOffers => {
-                serialize_json(offers::fetch_current_bank_offers(pool, today).await?)?
+                encode_value(offers::fetch_current_bank_offers(pool, today).await?).await
             }
-            Self::News => serialize_json(news::fetch_published_news(pool).await?)?,
-            Self::Association => serialize_json(association::fetch_association(pool).await?)?,
+            Self::News => encode_value(news::fetch_published_news(pool).await?).await,
+            Self::Association => encode_value(association::fetch_association(pool).await?).await,
             Self::SchemeParams => match offers::fetch_current_scheme_params(pool, today).await? {
-                Some(params) => serialize_json(params)?,
+                Some(params) => encode_value(params).await,
                 None => return Ok(None),
             },
         };
-        Ok(Some(json))
+        body.map(Some)
     }
-}
-
-fn serialize_json(value: impl Serialize) -> anyhow::Result<Vec<u8>> {
-    serde_json::to_vec(&value).context("cannot serialize the content")
 }

@@ -1,35 +1,43 @@
-//! A JSON body with its gzip encoding and entity tag.
+//! A compressed JSON body with its entity tag.
 
-use std::io::Write;
+use std::io;
+use std::sync::OnceLock;
 
 use axum::http::{HeaderMap, HeaderValue, StatusCode, header};
 use axum::response::{IntoResponse, Response};
 use axum_extra::headers::{ETag, HeaderMapExt, IfNoneMatch};
 use bytes::Bytes;
-use flate2::{Compression, write::GzEncoder};
-use sha2::{Digest, Sha256};
+use flate2::bufread::GzDecoder;
 
 pub struct EncodedBody {
-    json: Bytes,
     gzip: Bytes,
+    /// Decompressed for the first client that does not accept gzip. The app always does.
+    json: OnceLock<Bytes>,
+    json_length: usize,
     /// Derived from the JSON, so all instances agree on it; weak, since both encodings share it.
     etag: ETag,
 }
 
 impl EncodedBody {
-    pub fn new(json: Vec<u8>) -> anyhow::Result<Self> {
-        let mut encoder = GzEncoder::new(Vec::new(), Compression::default());
-        encoder.write_all(&json)?;
-        let digest = hex::encode(&Sha256::digest(&json)[..12]);
-        Ok(Self {
-            etag: format!("W/\"{digest}\"").parse()?,
-            gzip: encoder.finish()?.into_boxed_slice().into(),
-            json: json.into_boxed_slice().into(),
-        })
+    pub fn new(gzip: Vec<u8>, json_length: usize, etag: ETag) -> Self {
+        Self {
+            gzip: gzip.into_boxed_slice().into(),
+            json: OnceLock::new(),
+            json_length,
+            etag,
+        }
     }
 
     pub fn is_empty_array(&self) -> bool {
-        self.json == "[]"
+        self.json_length == "[]".len()
+    }
+
+    fn get_json(&self) -> &Bytes {
+        self.json.get_or_init(|| {
+            io::read_to_string(GzDecoder::new(&self.gzip[..]))
+                .expect("the encoder wrote valid gzip")
+                .into()
+        })
     }
 
     pub fn create_response(&self, request_headers: &HeaderMap) -> Response {
@@ -47,7 +55,7 @@ impl EncodedBody {
             let encoding = (header::CONTENT_ENCODING, HeaderValue::from_static("gzip"));
             ([content_type, encoding], self.gzip.clone()).into_response()
         } else {
-            ([content_type], self.json.clone()).into_response()
+            ([content_type], self.get_json().clone()).into_response()
         };
         let headers = response.headers_mut();
         headers.typed_insert(self.etag.clone());

@@ -5,6 +5,7 @@
 
 mod content;
 mod encoded_body;
+mod encoder;
 mod versions;
 
 use std::collections::HashMap;
@@ -132,10 +133,9 @@ impl ContentCache {
 impl Entry {
     /// `versions` predates the load, so an edit in between causes another rebuild and is not lost.
     async fn build(pool: &PgPool, content: &Content, versions: &Versions) -> Result<Self> {
-        let json = tokio::time::timeout(LOAD_TIMEOUT, content.load_json(pool))
+        let body = tokio::time::timeout(LOAD_TIMEOUT, content.load_body(pool))
             .await
             .map_err(|elapsed| sqlx::Error::Io(elapsed.into()))??;
-        let body = tokio::task::spawn_blocking(|| json.map(EncodedBody::new).transpose()).await??;
         Ok(Self {
             version: versions.get_version(content),
             body,

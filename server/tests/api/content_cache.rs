@@ -46,6 +46,23 @@ async fn sends_plain_json_to_a_client_that_refuses_gzip() {
 }
 
 #[tokio::test]
+async fn a_catalog_of_several_batches_is_complete_and_ordered() {
+    let server = TestServer::start().await;
+    let prices: Vec<i64> = (1..=250).collect();
+    let properties: Vec<_> = prices
+        .iter()
+        .map(|price| create_property(json!({ "id": price.to_string(), "priceFrom": price })))
+        .collect();
+    server
+        .import_content(json!({ "properties": properties }))
+        .await;
+
+    let response = server.create_client().get("/properties").await;
+
+    assert_eq!(response.list_field("priceFrom"), prices);
+}
+
+#[tokio::test]
 async fn sends_no_body_for_a_current_etag() {
     let server = start_with_property().await;
     let client = server.create_client();
