@@ -51,12 +51,18 @@ export async function createPhone(server: { url: string }, overrides: Partial<Se
     act(() => void systemEvents.emit('connectivity', { isConnected }));
   }
 
+  function setAppState(state: AppStateStatus) {
+    AppState.currentState = state;
+    act(() => void systemEvents.emit('change', state));
+  }
+
   registerCleanup(proxy.stop);
   registerCleanup(killApp);
 
   return {
     services,
     killApp,
+    setAppState,
     goOffline: () => setOnline(false),
     goOnline: () => setOnline(true),
     loseNextResponse: proxy.loseNextResponse,
@@ -70,13 +76,10 @@ export async function createPhone(server: { url: string }, overrides: Partial<Se
       const launchedApp = renderRouter('./app', { initialUrl, wrapper: Wrapper });
       app = launchedApp;
       await waitFor(() => expect(launchedApp.toJSON()).not.toBeNull());
+      // Unlike on a phone, the query library's module state outlives the previous launch.
+      setAppState('active');
       setOnline(proxy.isOnline());
       return launchedApp;
-    },
-
-    setAppState(state: AppStateStatus) {
-      AppState.currentState = state;
-      act(() => void systemEvents.emit('change', state));
     },
 
     /** Stores a user record for the next launch. */
