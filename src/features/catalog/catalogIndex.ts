@@ -30,19 +30,28 @@ export interface CatalogEntry {
   quarterIndex: number;
 }
 
-type Comparator = (first: CatalogEntry, second: CatalogEntry) => number;
-
-const comparePrices: Comparator = (first, second) =>
-  first.property.priceFrom - second.property.priceFrom;
-
-const COMPARATORS: Record<SortOrder, Comparator> = {
-  priceAscending: comparePrices,
-  priceDescending: (first, second) => comparePrices(second, first),
-  completion: (first, second) =>
-    first.quarterIndex - second.quarterIndex || comparePrices(first, second),
-  discount: (first, second) =>
-    second.property.discountPct - first.property.discountPct || comparePrices(first, second),
+/** Each function takes entries in ascending price order, which therefore breaks ties. */
+const SORT_FUNCTIONS: Record<SortOrder, (entries: CatalogEntry[]) => CatalogEntry[]> = {
+  priceAscending: (entries) => entries,
+  priceDescending: (entries) => [...entries].reverse(),
+  completion: (entries) => sortByKey(entries, (entry) => entry.quarterIndex),
+  discount: (entries) => sortByKey(entries, (entry) => -entry.property.discountPct),
 };
+
+/** A stable bucket sort. It takes linear time, since a catalog has few distinct keys. */
+function sortByKey(
+  entries: CatalogEntry[],
+  getKey: (entry: CatalogEntry) => number,
+): CatalogEntry[] {
+  const buckets = new Map<number, CatalogEntry[]>();
+  for (const entry of entries) {
+    const key = getKey(entry);
+    const bucket = buckets.get(key);
+    if (bucket) bucket.push(entry);
+    else buckets.set(key, [entry]);
+  }
+  return [...buckets].sort(([first], [second]) => first - second).flatMap(([, bucket]) => bucket);
+}
 
 /** Computes, once per catalog download, what `filterCatalog` needs on every keystroke. */
 export function createCatalogIndex(
@@ -50,7 +59,8 @@ export function createCatalogIndex(
   regions: readonly Region[],
 ): CatalogEntry[] {
   const regionNames = new Map(regions.map((region) => [region.code, region.name]));
-  return properties.map((property) => {
+  const cheapestFirst = [...properties].sort((first, second) => first.priceFrom - second.priceFrom);
+  return cheapestFirst.map((property) => {
     const { name, developerName, address, regionCode } = property;
     const completion = parseCompletion(property.completion);
     return {
@@ -64,27 +74,25 @@ export function createCatalogIndex(
   });
 }
 
-export function sortCatalog(index: readonly CatalogEntry[], sortOrder: SortOrder): CatalogEntry[] {
-  return [...index].sort(COMPARATORS[sortOrder]);
+function findMatches(index: readonly CatalogEntry[], criteria: CatalogCriteria): CatalogEntry[] {
+  const { regionCode, categories, maxPriceRub } = criteria;
+  const terms = parseSearchTerms(criteria.searchQuery);
+  return index.filter(
+    ({ property, searchText }) =>
+      (regionCode === null || property.regionCode === regionCode) &&
+      (maxPriceRub === null || property.priceFrom <= maxPriceRub) &&
+      (categories.length === 0 || categories.includes(property.priceCategory)) &&
+      matchesSearchTerms(searchText, terms),
+  );
 }
 
-/** Returns the properties that meet `criteria`, in the order of `index`. */
+/** Returns the properties that meet `criteria`, in its sort order. */
 export function filterCatalog(
   index: readonly CatalogEntry[],
   criteria: CatalogCriteria,
 ): Property[] {
-  const { regionCode, categories, maxPriceRub } = criteria;
-  const terms = parseSearchTerms(criteria.searchQuery);
-  return index
-    .filter(
-      ({ property, searchText }) =>
-        (regionCode === null || property.regionCode === regionCode) &&
-        (maxPriceRub === null || property.priceFrom <= maxPriceRub) &&
-        (categories.length === 0 || categories.includes(property.priceCategory)) &&
-        matchesSearchTerms(searchText, terms),
-    )
-
-    .map((entry) => entry.property);
+  const sortEntries = SORT_FUNCTIONS[criteria.sortOrder];
+  return sortEntries(findMatches(index, criteria)).map((entry) => entry.property);
 }
 
 /** Returns, by region code, how many properties `criteria` would match with that region selected. */
@@ -93,8 +101,8 @@ export function countPropertiesByRegion(
   criteria: CatalogCriteria,
 ): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const { regionCode } of filterCatalog(index, { ...criteria, regionCode: null })) {
-    counts.set(regionCode, (counts.get(regionCode) ?? 0) + 1);
+  for (const { property } of findMatches(index, { ...criteria, regionCode: null })) {
+    counts.set(property.regionCode, (counts.get(property.regionCode) ?? 0) + 1);
   }
   return counts;
 }

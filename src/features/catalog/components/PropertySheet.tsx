@@ -37,7 +37,7 @@ export function PropertySheet({ visible, onSelect, onClose }: PropertySheetProps
 function PropertyOptions({ onSelect }: Pick<PropertySheetProps, 'onSelect'>): ReactNode {
   const { t } = useTranslation();
   const propertiesQuery = useProperties();
-  const index = useCatalogIndex(DEFAULT_CRITERIA.sortOrder);
+  const index = useCatalogIndex();
   const [searchQuery, setSearchQuery] = useState('');
   const favoriteIds = new Set(useFavorites().map((favorite) => favorite.id));
   const matches = filterCatalog(index, { ...DEFAULT_CRITERIA, searchQuery });

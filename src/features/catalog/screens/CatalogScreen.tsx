@@ -24,7 +24,7 @@ export function CatalogScreen(): ReactNode {
   const filters = useCatalogFilters();
   // The search field updates first; the results follow in a render that typing can interrupt.
   const criteria = useDeferredValue(filters.criteria);
-  const index = useCatalogIndex(criteria.sortOrder);
+  const index = useCatalogIndex();
   const properties = useMemo(() => filterCatalog(index, criteria), [index, criteria]);
 
   function renderResults(): ReactNode {
