@@ -1,4 +1,7 @@
 //! Paging of lists. One extra row tells whether a next page exists, so no query counts rows.
+//!
+//! A query on a large table applies the offset in a subquery that selects only keys, so the
+//! skipped rows are read from an index instead of the table.
 
 use std::convert::Infallible;
 use std::num::NonZeroU32;

@@ -124,8 +124,12 @@ async fn list_lookups(
     let rows = sqlx::query_as!(
         StoredLookup,
         r#"SELECT kind AS "kind: _", number, state AS "state: _", note, updated_at FROM lookups
-        WHERE kind = ANY ($1) AND match_key BETWEEN $2 AND $3
-        ORDER BY kind, match_key LIMIT $4 OFFSET $5"#,
+        WHERE (kind, match_key) IN (
+            SELECT kind, match_key FROM lookups
+            WHERE kind = ANY ($1) AND match_key BETWEEN $2 AND $3
+            ORDER BY kind, match_key LIMIT $4 OFFSET $5
+        )
+        ORDER BY kind, match_key"#,
         kinds as Vec<LookupKind>,
         prefix,
         format!("{prefix}{}", char::MAX),

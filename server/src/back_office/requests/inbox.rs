@@ -159,8 +159,8 @@ async fn fetch_rows(pool: &PgPool, filter: &Filter, paging: &Paging) -> Result<V
                     ORDER BY at DESC LIMIT 1),
                    text
                ), 200) AS "last_message!"
-           FROM (
-               SELECT * FROM help_requests
+           FROM help_requests AS request WHERE number IN (
+               SELECT number FROM help_requests
                WHERE (NOT $1 OR awaiting_since IS NOT NULL)
                    AND ($2::bigint IS NULL OR number = $2)
                    AND ($3::text IS NULL OR phone = $3)
@@ -170,7 +170,7 @@ async fn fetch_rows(pool: &PgPool, filter: &Filter, paging: &Paging) -> Result<V
                    AND ($7::uuid IS NULL OR assignee_id = $7)
                ORDER BY CASE WHEN $1 THEN awaiting_since END, number DESC
                LIMIT $8 OFFSET $9
-           ) AS request
+           )
            ORDER BY CASE WHEN $1 THEN awaiting_since END, number DESC"#,
         filter.is_awaiting,
         filter.number,
