@@ -14,8 +14,8 @@ let server;
 let preview;
 
 test.beforeEach(async () => {
-  server = await startTemporaryServer();
   preview = await servePreview();
+  server = await startTemporaryServer({ settings: { CORS_ALLOWED_ORIGINS: preview.url } });
   await createDemoSpecialist(server.settings);
 });
 

@@ -36,7 +36,6 @@ export async function startTemporaryServer(
     DATABASE_MAX_CONNECTIONS: '5',
     FILE_STORE_URL: pathToFileURL(fileDirectory).href,
     LISTEN_ADDRESS: '127.0.0.1:0',
-    CORS_ALLOWED_ORIGINS: '*',
     RUST_LOG: 'error',
     ...options.settings,
   };
