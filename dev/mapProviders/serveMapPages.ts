@@ -7,7 +7,9 @@ import { interceptMapProviders, MAP_KEYS } from './interceptMapProviders';
  * intercepted. Resolves to a function that stops the real server.
  */
 export async function serveMapPages(page: Page, apiUrl: string): Promise<() => Promise<void>> {
-  const server = await startTemporaryServer({ settings: MAP_KEYS });
+  // The preview fetches a map page from another origin.
+  const settings = { ...MAP_KEYS, CORS_ALLOWED_ORIGINS: '*' };
+  const server = await startTemporaryServer({ settings });
   await interceptMapProviders(page);
   await page.route(`${apiUrl}/map/**`, (route, request) =>
     route.continue({ url: request.url().replace(apiUrl, server.url) }),
