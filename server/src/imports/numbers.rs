@@ -2,7 +2,8 @@
 
 use super::CellError;
 
-const RUBLE_UNITS: &[&str] = &["₽", "руб.", "руб", "рублей", "р."];
+/// Windows-1251 has no `₽`, so spreadsheet programs write `?` for it in a CSV file.
+const RUBLE_UNITS: &[&str] = &["₽", "?", "руб.", "руб", "рублей", "р."];
 const MONTH_UNITS: &[&str] = &["мес.", "мес", "месяцев"];
 
 /// Parses a number too small to have thousands separators, so a comma is its decimal mark.
@@ -36,12 +37,12 @@ pub fn parse_month_count(text: &str) -> Result<i32, CellError> {
     }
 }
 
-/// Removes all white space and one of `units`, in any letter case, from the end.
+/// Removes all white space and one of `units`, in any letter case, from either end.
 pub fn remove_unit(text: &str, units: &[&str]) -> String {
     let text: String = text.to_lowercase().split_whitespace().collect();
     units
         .iter()
-        .find_map(|unit| text.strip_suffix(unit))
+        .find_map(|unit| text.strip_suffix(unit).or(text.strip_prefix(unit)))
         .unwrap_or(&text)
         .to_owned()
 }
@@ -88,6 +89,18 @@ mod tests {
     }
 
     #[test]
+    fn accepts_a_unit_before_the_amount() {
+        for text in ["₽2,200,000.00", "р.2 200 000,00"] {
+            assert_eq!(parse_rubles(text), Ok(2_200_000), "{text}");
+        }
+    }
+
+    #[test]
+    fn accepts_the_windows_1251_replacement_of_the_ruble_sign() {
+        assert_eq!(parse_rubles("2\u{a0}200\u{a0}000,00 ?"), Ok(2_200_000));
+    }
+
+    #[test]
     fn parses_every_spelling_of_an_amount() {
         for text in [
             "2200000",
@@ -111,7 +124,7 @@ mod tests {
 
     #[test]
     fn rejects_text_that_is_not_an_amount() {
-        for text in ["", "NaN", "inf", "2,2 млн", "от 100", "1,2,3", "#Н/Д"] {
+        for text in ["", "?", "NaN", "inf", "2,2 млн", "от 100", "1,2,3", "#Н/Д"] {
             assert_eq!(parse_rubles(text), Err(CellError::InvalidNumber), "{text}");
         }
     }
