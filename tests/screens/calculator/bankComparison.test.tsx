@@ -15,7 +15,7 @@ async function openComparison() {
 test('the best offer is first and marked', async () => {
   const [firstRow] = await openComparison();
 
-  expect(firstRow).toHaveTextContent(/Банк «Маяк».*Выгоднее всего.*755 423 ₽/);
+  expect(firstRow).toHaveTextContent(/Банк «Маяк».*755 423 ₽.*Выгоднее всего/);
 });
 
 test('another offer shows its difference from the best', async () => {

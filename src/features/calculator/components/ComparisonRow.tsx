@@ -33,16 +33,20 @@ export function ComparisonRow({
       className="gap-0.5 px-4 py-3 active:bg-surface-variant"
     >
       {isBest && <View className="absolute inset-0 bg-success-container opacity-40" />}
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-          <Text weight="semibold" className="max-w-full">
-            {offer.bankName}
-          </Text>
+      <View className="flex-row flex-wrap gap-x-2">
+        <Text weight="semibold" className="max-w-full">
+          {offer.bankName}
+        </Text>
+        <Text weight="semibold" className="ml-auto">
+          {formatRubles(result.ownFundsRub)}
+        </Text>
+      </View>
+      {(isBest || isSelected) && (
+        <View className="flex-row flex-wrap gap-2">
           {isBest && <Badge intent="success" label={t('calculator.comparison.best')} />}
           {isSelected && <Badge intent="info" label={t('calculator.comparison.selected')} />}
         </View>
-        <Text weight="semibold">{formatRubles(result.ownFundsRub)}</Text>
-      </View>
+      )}
       <View className="flex-row gap-2">
         <Text variant="label" tone="onSurfaceVariant" className="flex-1">
           {formatOfferTerms(t, offer)}
