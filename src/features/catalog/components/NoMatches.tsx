@@ -17,9 +17,12 @@ interface NoMatchesProps {
 function useRequiredOwnFunds(index: CatalogEntry[], criteria: CatalogCriteria): number | null {
   const affordability = useAffordability();
   if (affordability === null || criteria.maxPriceRub === null) return null;
-  const properties = filterCatalog(index, { ...criteria, maxPriceRub: null });
-  if (properties.length === 0) return null;
-  return affordability.getOwnFunds(Math.min(...properties.map(({ priceFrom }) => priceFrom)));
+  const [cheapest] = filterCatalog(index, {
+    ...criteria,
+    maxPriceRub: null,
+    sortOrder: 'priceAscending',
+  });
+  return cheapest ? affordability.getOwnFunds(cheapest.priceFrom) : null;
 }
 
 export function NoMatches({ filters, index, compact = false }: NoMatchesProps): ReactNode {
